@@ -1,4 +1,4 @@
-import { BillingError, FREE_ENTITLEMENT } from './billing';
+import { BillingError, FREE_ENTITLEMENT, PLANS } from './billing';
 import {
   createProEntitlement,
   findLongestEntitlement,
@@ -7,13 +7,23 @@ import {
   PRODUCT_IDS,
 } from './plans';
 
+const ERROR_CODES_BY_STATUS = {
+  userCancelled: 'cancelled',
+  pending: 'pending',
+  purchaseError: 'refused',
+  notAvailableInStorefront: 'refused',
+};
+
 /** The App Store half of storeBilling.js, over StoreBillingModule.swift. */
 export function createAppStoreBilling({ nativeModule, getNowMs }) {
   async function getProducts() {
     const products = await nativeModule.getProductsAsync(PRODUCT_IDS);
-    return PRODUCT_IDS.flatMap((id) => products.filter(({ productId }) => productId === id)).map(
-      ({ productId, ...pricing }) => ({ plan: findPlan(productId), ...pricing })
-    );
+    return PLANS.flatMap((plan) => {
+      const product = products.find(({ productId }) => productId === getProductId(plan));
+      if (!product) return [];
+      const { displayPrice, price, currencyCode } = product;
+      return { plan, displayPrice, price, currencyCode };
+    });
   }
 
   function findActiveEntitlement(transactions) {
@@ -76,12 +86,6 @@ export function createAppStoreBilling({ nativeModule, getNowMs }) {
     manageSubscriptionUrl: 'https://apps.apple.com/account/subscriptions',
   };
 }
-
-const ERROR_CODES_BY_STATUS = {
-  userCancelled: 'cancelled',
-  pending: 'pending',
-  purchaseError: 'refused',
-};
 
 function createStatusError(status) {
   const code = ERROR_CODES_BY_STATUS[status] ?? 'unavailable';

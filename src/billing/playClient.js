@@ -64,7 +64,9 @@ export function createPlayClient(nativeModule) {
       subscription = nativeModule.addListener('onPurchasesUpdated', resolve);
     });
     try {
-      const launchResult = await sendWithReconnect(() =>
+      // Never retried: Play can also report a failed launch as an event, which would be mistaken
+      // for the outcome of the second attempt.
+      const launchResult = await sendOnce(() =>
         nativeModule.launchBillingFlowAsync(productId, offerToken)
       );
       if (launchResult.responseCode !== RESPONSE_CODES.OK) {
