@@ -1,0 +1,39 @@
+import { Pressable } from 'react-native';
+
+import { RADIUS, SPACING } from '../constants/theme';
+import { createThemedStyles } from '../context/theme';
+import { AppText } from './AppText';
+
+/** The border and error message of an input. A tap anywhere inside calls `onPress`. */
+export function FieldFrame({ isFocused, errorMessage, onPress, style, children }) {
+  const styles = useStyles();
+  return (
+    <Pressable
+      accessible={false}
+      tabIndex={-1}
+      onPress={onPress}
+      style={[styles.frame, isFocused && styles.focused, errorMessage && styles.invalid, style]}
+    >
+      {children}
+      {errorMessage ? (
+        <AppText variant="caption" color="danger" role="alert" aria-live="polite">
+          {errorMessage}
+        </AppText>
+      ) : null}
+    </Pressable>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  frame: {
+    gap: 2,
+    paddingVertical: 10,
+    paddingHorizontal: SPACING.md + 2,
+    borderRadius: RADIUS.card,
+    borderWidth: 1.5,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  focused: { borderColor: colors.primary },
+  invalid: { borderColor: colors.danger },
+}));

@@ -1,0 +1,87 @@
+import { TextInput, View } from 'react-native';
+
+import { FONTS, SPACING } from '../constants/theme';
+import { createThemedStyles } from '../context/theme';
+import { useFieldFocus } from '../hooks/useFieldFocus';
+import { AppText } from './AppText';
+import { FieldFrame } from './FieldFrame';
+import { Row } from './Row';
+import { Stepper } from './Stepper';
+
+/**
+ * A large number with a decimal keypad. `value` is the text as typed. `note` follows the label,
+ * `prefix` and `unit` surround the number, and `onStep(direction)` adds steppers.
+ */
+export function NumberField({
+  label,
+  note,
+  prefix,
+  unit,
+  value,
+  errorMessage,
+  leading,
+  onStep,
+  onFocus,
+  onBlur,
+  style,
+  ...props
+}) {
+  const styles = useStyles();
+  const { frameProps, inputProps } = useFieldFocus({ onFocus, onBlur });
+
+  return (
+    <FieldFrame {...frameProps} errorMessage={errorMessage} style={style}>
+      <Row canWrap>
+        {leading}
+        <View style={styles.body}>
+          <AppText aria-hidden variant="caption" color="textMuted">
+            {label}
+            {note ? <AppText variant="captionStrong" color="accent">{` · ${note}`}</AppText> : null}
+          </AppText>
+          <Row gap={0}>
+            {prefix ? <AppText variant="number">{prefix}</AppText> : null}
+            <View style={styles.inputBox}>
+              {/* An invisible copy of the text sizes the box, which keeps the unit beside it. */}
+              <AppText aria-hidden variant="number" numberOfLines={1} style={styles.sizer}>
+                {value || props.placeholder || '0'}
+              </AppText>
+              <TextInput
+                aria-label={label}
+                value={value}
+                inputMode="decimal"
+                selectTextOnFocus
+                autoCorrect={false}
+                style={styles.input}
+                {...inputProps}
+                {...props}
+              />
+            </View>
+            {unit ? (
+              <AppText variant="small" color="textMuted" style={styles.unit}>
+                {unit}
+              </AppText>
+            ) : null}
+          </Row>
+        </View>
+        {onStep ? <Stepper label={label} onStep={onStep} /> : null}
+      </Row>
+    </FieldFrame>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  body: { flexGrow: 1, flexShrink: 1, flexBasis: 64 },
+  inputBox: { flexShrink: 1 },
+  sizer: { opacity: 0, paddingRight: SPACING.xs + 1, paddingVertical: 1 },
+  input: {
+    position: 'absolute',
+    width: '100%',
+    height: '100%',
+    padding: 0,
+    fontFamily: FONTS.semibold,
+    fontSize: 24,
+    fontVariant: ['tabular-nums'],
+    color: colors.text,
+  },
+  unit: { marginTop: SPACING.xs + 2 },
+}));

@@ -1,0 +1,42 @@
+import { useState } from 'react';
+
+import { readName } from '../../domain/text/readText';
+import { useSaveAction } from '../../hooks/useSaveAction';
+import { Button } from '../Button';
+import { SaveErrorNotice } from '../SaveErrorNotice';
+import { TextField } from '../TextField';
+import { DialogFrame } from './DialogFrame';
+
+export function NameDialog({ title, label, initialName = '', onSave, onClose }) {
+  const [text, setText] = useState(initialName);
+  const name = readName(text);
+  const canSave = name.value !== null;
+  const dismissDialog = () => onClose(null);
+  const saveAction = useSaveAction(async () => {
+    await onSave(name.value);
+    onClose(true);
+  });
+
+  return (
+    <DialogFrame title={title} onDismiss={dismissDialog}>
+      <TextField
+        label={label}
+        value={text}
+        onChangeText={setText}
+        errorMessage={text === '' ? null : name.errorMessage}
+        autoFocus
+        selectTextOnFocus
+        returnKeyType="done"
+        onSubmitEditing={() => canSave && saveAction.run()}
+      />
+      <SaveErrorNotice action={saveAction} />
+      <Button
+        label="Save"
+        disabled={!canSave}
+        isLoading={saveAction.isSaving}
+        onPress={() => saveAction.run()}
+      />
+      <Button label="Cancel" variant="secondary" onPress={dismissDialog} />
+    </DialogFrame>
+  );
+}

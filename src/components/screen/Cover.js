@@ -1,0 +1,49 @@
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { FIXED_COLORS, PAGE_MARGIN, SPACING } from '../../constants/theme';
+import { AlwaysDark } from '../AlwaysDark';
+import { AppText } from '../AppText';
+import { PhotoBackdrop } from '../PhotoBackdrop';
+import { BackButton } from './BackButton';
+
+const MIN_HEIGHT = 216;
+
+/** A full-bleed photograph with the back button and the title, for `Screen.cover`. */
+export function Cover({ photoId, overline, title }) {
+  const insets = useSafeAreaInsets();
+  return (
+    <AlwaysDark>
+      <View
+        style={[
+          styles.cover,
+          { minHeight: MIN_HEIGHT + insets.top, paddingTop: insets.top + SPACING.sm },
+        ]}
+      >
+        <PhotoBackdrop photoId={photoId} />
+        <BackButton style={styles.backButton} />
+        <View>
+          <AppText variant="overline" color="primary">
+            {overline}
+          </AppText>
+          <AppText variant="display" role="heading" style={styles.title}>
+            {title}
+          </AppText>
+        </View>
+      </View>
+    </AlwaysDark>
+  );
+}
+
+const styles = StyleSheet.create({
+  cover: {
+    justifyContent: 'space-between',
+    gap: SPACING.xxxl,
+    marginBottom: SPACING.md,
+    paddingHorizontal: PAGE_MARGIN,
+    paddingBottom: SPACING.lg,
+    backgroundColor: FIXED_COLORS.heroEnd,
+  },
+  backButton: { alignSelf: 'flex-start' },
+  title: { fontSize: 30, lineHeight: 38 },
+});

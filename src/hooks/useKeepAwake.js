@@ -1,0 +1,17 @@
+import { useEffect, useId } from 'react';
+
+import { useServices } from '../context/services';
+
+/** Keeps the screen on while `isActive` and the component is mounted. */
+export function useKeepAwake(isActive) {
+  const { keepAwake } = useServices();
+  const tag = useId();
+
+  useEffect(() => {
+    if (!isActive) return undefined;
+    keepAwake.activate(tag);
+    return () => {
+      keepAwake.deactivate(tag);
+    };
+  }, [isActive, keepAwake, tag]);
+}
