@@ -1,0 +1,34 @@
+import { G, Rect } from 'react-native-svg';
+
+import { useTheme } from '../../context/theme';
+import { Label } from './Label';
+
+const CHARACTER_WIDTH = 7.3;
+const PADDING = 20;
+
+/** A pill-shaped label centered on (`x`, `y`). `width` defaults to an estimate from `label`. */
+export function Tag({
+  x,
+  y,
+  label,
+  isSelected = false,
+  height = 26,
+  width = label.length * CHARACTER_WIDTH + PADDING,
+}) {
+  const { colors } = useTheme();
+  return (
+    <G>
+      <Rect
+        x={x - width / 2}
+        y={y - height / 2}
+        width={width}
+        height={height}
+        rx={height / 2}
+        fill={isSelected ? colors.primary : colors.surfaceMuted}
+      />
+      <Label x={x} y={y} isStrong color={isSelected ? 'onPrimary' : 'text'}>
+        {label}
+      </Label>
+    </G>
+  );
+}

@@ -1,0 +1,28 @@
+import { createSeededRandom } from '../../domain/random/seededRandom';
+
+const round = (value) => Math.round(value * 100) / 100;
+
+/** Returns the path through `points` (`[[x, y]]`). */
+export function createLinePath(points) {
+  return `M${points.map(([x, y]) => `${round(x)} ${round(y)}`).join('L')}`;
+}
+
+/** Returns one path for many `circles` (`[{ x, y, radius }]`), which is one node instead of many. */
+export function createCirclesPath(circles) {
+  return circles
+    .map(({ x, y, radius }) => {
+      const arc = `a${round(radius)} ${round(radius)} 0 1 0`;
+      return `M${round(x - radius)} ${round(y)}${arc} ${round(radius * 2)} 0${arc} ${round(-radius * 2)} 0z`;
+    })
+    .join('');
+}
+
+/** Returns `count` repeatable `{ x, y, size }` values from 0 to 1, for grounds and bubbles. */
+export function createScatter(count, seed) {
+  const getRandomNumber = createSeededRandom(seed);
+  return Array.from({ length: count }, () => ({
+    x: getRandomNumber(),
+    y: getRandomNumber(),
+    size: getRandomNumber(),
+  }));
+}
