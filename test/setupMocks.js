@@ -9,3 +9,7 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default
 );
+jest.mock('react-native-get-random-values', () => ({}));
+jest.mock('expo-localization', () => ({
+  getLocales: jest.fn(() => [{ decimalSeparator: '.', currencyCode: 'USD' }]),
+}));

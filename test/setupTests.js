@@ -1,3 +1,29 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { AppState } from 'react-native';
 
-beforeEach(() => AsyncStorage.clear());
+const STORAGE_METHOD_NAMES = ['getItem', 'setItem', 'removeItem', 'multiSet', 'multiRemove'];
+const storageImplementations = STORAGE_METHOD_NAMES.map((name) => [
+  name,
+  AsyncStorage[name].getMockImplementation(),
+]);
+
+// React Native's mock of AppState never emits, so `emitChange` stands in for the platform.
+const appStateListeners = new Set();
+AppState.addEventListener.mockImplementation((eventName, listener) => {
+  if (eventName === 'change') appStateListeners.add(listener);
+  return { remove: () => appStateListeners.delete(listener) };
+});
+AppState.emitChange = (state) => {
+  AppState.currentState = state;
+  appStateListeners.forEach((listener) => listener(state));
+};
+
+beforeEach(async () => {
+  jest.useFakeTimers({ now: new Date(2027, 2, 2, 9, 41) });
+  jest.clearAllMocks();
+  AppState.currentState = 'active';
+  for (const [name, implementation] of storageImplementations) {
+    AsyncStorage[name].mockImplementation(implementation);
+  }
+  await AsyncStorage.clear();
+});

@@ -15,8 +15,8 @@ function findModuleErrors(module, { lessons, photos }) {
   );
   return [
     ...findUnknownIds([module.coverPhotoId], photos, `${location}.coverPhotoId`),
-    // TRANSITION ...findUnknownIds(module.lessonIds, moduleLessons, `${location}.lessonIds`),
-    // TRANSITION ...missingKinds.map((kind) => `${location}: No lesson has a reference of kind ${kind}`),
+    ...findUnknownIds(module.lessonIds, moduleLessons, `${location}.lessonIds`),
+    ...missingKinds.map((kind) => `${location}: No lesson has a reference of kind ${kind}`),
   ];
 }
 

@@ -1,0 +1,78 @@
+import AxeBuilder from '@axe-core/playwright';
+import { expect, test } from '@playwright/test';
+
+import { collectErrors, openApp } from '../support/app';
+
+const LARGE_PHONE = { width: 390, height: 844 };
+const SMALL_PHONE = { width: 320, height: 568 };
+
+const VARIANTS = [
+  { name: 'light', colorScheme: 'light', viewport: LARGE_PHONE, isAudited: true },
+  { name: 'dark', colorScheme: 'dark', viewport: LARGE_PHONE, isAudited: true },
+  { name: 'small-light', colorScheme: 'light', viewport: SMALL_PHONE },
+  { name: 'small-dark', colorScheme: 'dark', viewport: SMALL_PHONE },
+  { name: 'large-text', colorScheme: 'light', viewport: LARGE_PHONE, isTextDoubled: true },
+];
+
+const ANIMATION_SETTLE_MS = 250;
+
+/** Runs in the page. Doubles all text but icons, drawings and readouts, as a phone's setting does. */
+function doubleTextSize() {
+  const READOUT_MIN_SIZE_PX = 40;
+  const sizes = [
+    ...document.querySelectorAll('[dir="auto"], [dir="auto"] *, input, textarea, select'),
+  ]
+    .map((element) => ({ element, style: getComputedStyle(element) }))
+    .filter(
+      ({ style }) =>
+        !/ionicons/i.test(style.fontFamily) && parseFloat(style.fontSize) < READOUT_MIN_SIZE_PX
+    )
+    .map(({ element, style }) => [
+      element,
+      parseFloat(style.fontSize),
+      parseFloat(style.lineHeight),
+    ]);
+  for (const [element, fontSize, lineHeight] of sizes) {
+    element.style.fontSize = `${fontSize * 2}px`;
+    if (lineHeight) element.style.lineHeight = `${lineHeight * 2}px`;
+  }
+}
+
+async function findSeriousViolations(page) {
+  const { violations } = await new AxeBuilder({ page })
+    // This rule is about hardware keyboards in a browser. A phone scrolls by touch or screen reader.
+    .disableRules('scrollable-region-focusable')
+    .analyze();
+  return violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html} ${node.failureSummary}`));
+}
+
+async function captureVariant(page, { name, getTarget }, variant) {
+  await page.emulateMedia({ colorScheme: variant.colorScheme });
+  await page.setViewportSize(variant.viewport);
+  await page.waitForTimeout(ANIMATION_SETTLE_MS);
+  if (variant.isTextDoubled) await page.evaluate(doubleTextSize);
+  await (getTarget?.(page) ?? page).screenshot({ path: `screenshots/${variant.name}/${name}.png` });
+  if (variant.isAudited) expect.soft(await findSeriousViolations(page)).toEqual([]);
+}
+
+/**
+ * Captures each of `screens` in every variant, and fails on a console error or a serious axe
+ * violation. A screen is `{ name, path, billing, scenario, prepare(page), getTarget(page) }`.
+ * The environment variable VARIANTS (such as `light,dark`) selects a subset.
+ */
+export function defineScreens(screens) {
+  const selectedNames = process.env.VARIANTS?.split(',');
+  const variants = VARIANTS.filter(({ name }) => selectedNames?.includes(name) ?? true);
+
+  for (const screen of screens) {
+    test(screen.name, async ({ page }) => {
+      const errors = collectErrors(page);
+      await openApp(page, screen);
+      await screen.prepare?.(page);
+      for (const variant of variants) await captureVariant(page, screen, variant);
+      expect(errors).toEqual([]);
+    });
+  }
+}

@@ -1,0 +1,45 @@
+import { ActivityIndicator, View } from 'react-native';
+
+import { MessageScreen } from '../components/screen/MessageScreen';
+import { RouteModelsContext } from '../context/routeModels';
+import { useServices } from '../context/services';
+import { createThemedStyles, useTheme } from '../context/theme';
+import { useModelStatuses } from '../hooks/useModelStatuses';
+import { getLoadErrorMessage } from '../storage/errorMessages';
+
+/** Loads `models` before `children` render, so a failed read never looks like an empty list. */
+export function ModelGuard({ models, requiredModels, children }) {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const { storage } = useServices();
+  const statuses = useModelStatuses(models);
+
+  if (statuses.includes('loading')) {
+    return (
+      <View style={styles.loading}>
+        <ActivityIndicator aria-label="Loading" color={colors.accent} />
+      </View>
+    );
+  }
+
+  const getStatus = (model) => statuses[models.indexOf(model)];
+  const failedModel = requiredModels.find((model) => getStatus(model) !== 'ready');
+  if (failedModel) {
+    const canRetry = getStatus(failedModel) === 'readFailed';
+    return (
+      <MessageScreen
+        icon="alert"
+        title={canRetry ? "That didn't load" : 'Time for an update'}
+        message={getLoadErrorMessage(failedModel, getStatus(failedModel))}
+        actionLabel={canRetry ? 'Try again' : null}
+        onAction={() => storage.loadModels(models)}
+      />
+    );
+  }
+
+  return <RouteModelsContext value={models}>{children}</RouteModelsContext>;
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  loading: { flex: 1, justifyContent: 'center', backgroundColor: colors.background },
+}));

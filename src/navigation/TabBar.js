@@ -1,0 +1,65 @@
+import { BottomTabBarHeightCallbackContext } from '@react-navigation/bottom-tabs';
+import { useContext } from 'react';
+import { View } from 'react-native';
+
+import { AppText } from '../components/AppText';
+import { Icon } from '../components/Icon';
+import { Touchable } from '../components/Touchable';
+import { SPACING } from '../constants/theme';
+import { createThemedStyles } from '../context/theme';
+import { TAB_ROUTES } from './routes';
+
+export function TabBar({ state, navigation, insets }) {
+  const styles = useStyles();
+  const reportHeight = useContext(BottomTabBarHeightCallbackContext);
+
+  function selectTab(route) {
+    // Scroll views listen for this event to return to the top.
+    navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
+    navigation.navigate(route.name);
+  }
+
+  return (
+    <View onLayout={(event) => reportHeight(event.nativeEvent.layout.height)}>
+      <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+        {state.routes.map((route, index) => {
+          const isSelected = index === state.index;
+          const { tabIcon } = TAB_ROUTES[index];
+          const color = isSelected ? 'accent' : 'textMuted';
+          return (
+            <Touchable
+              key={route.key}
+              role="tab"
+              aria-label={route.name}
+              aria-selected={isSelected}
+              onPress={() => selectTab(route)}
+              style={styles.tab}
+            >
+              <Icon name={isSelected ? tabIcon : `${tabIcon}-outline`} size={24} color={color} />
+              <AppText
+                variant="captionStrong"
+                color={color}
+                numberOfLines={1}
+                adjustsFontSizeToFit
+                style={styles.label}
+              >
+                {route.name}
+              </AppText>
+            </Touchable>
+          );
+        })}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  bar: {
+    flexDirection: 'row',
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  tab: { flex: 1, alignItems: 'center', gap: 1, paddingTop: SPACING.sm, paddingBottom: 6 },
+  label: { fontSize: 11 },
+}));

@@ -1,0 +1,70 @@
+import { ListCard } from '../../components/ListCard';
+import { ListRow } from '../../components/ListRow';
+import { Screen } from '../../components/screen/Screen';
+import { TabHeader } from '../../components/screen/TabHeader';
+import { SectionHeader } from '../../components/SectionHeader';
+import { MODULES } from '../../curriculum/outline';
+import { getNextStep } from '../../domain/learning/nextStep';
+import { formatCount } from '../../domain/text/formatCount';
+import { useCourseProgress } from '../../hooks/useCourseProgress';
+import { useDuePracticeItems } from '../../hooks/useDuePracticeItems';
+import { useIsPro } from '../../hooks/useEntitlement';
+import { ContinueCard } from './ContinueCard';
+import { ModuleCard } from './ModuleCard';
+import { WelcomeCard } from './WelcomeCard';
+
+function PracticeCard({ onPress }) {
+  const dueCount = useDuePracticeItems().length;
+  if (dueCount === 0) return null;
+  return (
+    <ListCard>
+      <ListRow
+        icon="repeat"
+        title={`${formatCount(dueCount, 'question')} to practice`}
+        subtitle="Ones you missed, due today"
+        onPress={onPress}
+      />
+    </ListCard>
+  );
+}
+
+export function LearnScreen({ navigation }) {
+  const { moduleSummaries, doneCount, passedCount, isComplete, records } = useCourseProgress();
+  const isPro = useIsPro();
+  const remainingChecks = formatCount(MODULES.length - passedCount, 'more check');
+
+  return (
+    <Screen>
+      <TabHeader overline="Demitasse barista school" title="Learn" />
+      {records.length === 0 && passedCount === 0 ? (
+        <WelcomeCard />
+      ) : (
+        <ContinueCard step={getNextStep(moduleSummaries, records)} doneCount={doneCount} />
+      )}
+      <PracticeCard onPress={() => navigation.navigate('Practice')} />
+      <SectionHeader
+        title="Your course"
+        detail={`${passedCount} of ${MODULES.length} modules passed`}
+      />
+      {moduleSummaries.map((summary) => (
+        <ModuleCard
+          key={summary.module.id}
+          {...summary}
+          isLocked={summary.module.isPro && !isPro}
+        />
+      ))}
+      <ListCard>
+        <ListRow
+          icon={isComplete ? 'ribbon' : 'ribbon-outline'}
+          title="Your certificate"
+          subtitle={
+            isComplete
+              ? 'Earned, and ready to share or print'
+              : `Pass ${remainingChecks} to earn it`
+          }
+          onPress={() => navigation.navigate('Certificate')}
+        />
+      </ListCard>
+    </Screen>
+  );
+}

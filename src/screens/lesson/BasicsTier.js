@@ -1,0 +1,49 @@
+import { useNavigation } from '@react-navigation/native';
+import { createElement, Fragment } from 'react';
+
+import { ListCard } from '../../components/ListCard';
+import { ListRow } from '../../components/ListRow';
+import { Pill } from '../../components/Pill';
+import { TOOLS } from '../../constants/tools';
+import { DIAGRAM_MARKER } from '../../curriculum/lessonFormat';
+import { loadDiagram } from '../../curriculum/lessons';
+import { useIsPro } from '../../hooks/useEntitlement';
+import { LessonMarkdown } from './LessonMarkdown';
+
+function ToolLinks({ toolIds }) {
+  const navigation = useNavigation();
+  const isPro = useIsPro();
+  return (
+    <ListCard>
+      {TOOLS.filter((tool) => toolIds.includes(tool.id)).map((tool) => (
+        <ListRow
+          key={tool.id}
+          icon={tool.icon}
+          title={`Open the ${tool.title.toLowerCase()}`}
+          subtitle={tool.summary}
+          trailing={
+            tool.isPro && !isPro ? <Pill label="Pro" icon="lock-closed" tone="accent" /> : null
+          }
+          onPress={() => navigation.navigate(tool.routeName)}
+        />
+      ))}
+    </ListCard>
+  );
+}
+
+/** The Basics text with its diagrams. Each diagram keeps its own state, so it re-renders alone. */
+export function BasicsTier({ lesson }) {
+  const [introText, ...followingTexts] = lesson.basics.split(DIAGRAM_MARKER);
+  return (
+    <>
+      <LessonMarkdown text={introText} />
+      {lesson.diagramIds.map((diagramId, index) => (
+        <Fragment key={diagramId}>
+          {loadDiagram(diagramId) && createElement(loadDiagram(diagramId)) /* TRANSITION */}
+          <LessonMarkdown text={followingTexts[index]} />
+        </Fragment>
+      ))}
+      {lesson.toolIds.length > 0 && <ToolLinks toolIds={lesson.toolIds} />}
+    </>
+  );
+}

@@ -1,0 +1,8 @@
+export const toolRoutes = [
+  {
+    name: 'Tools',
+    path: 'tools',
+    tabIcon: 'speedometer',
+    getComponent: () => require('./ToolsScreen').ToolsScreen,
+  },
+];
