@@ -10,7 +10,8 @@ import { Stepper } from './Stepper';
 
 /**
  * A large number with a decimal keypad. `value` is the text as typed. `note` follows the label,
- * `prefix` and `unit` surround the number, and `onStep(direction)` adds steppers.
+ * `prefix` and `unit` surround the number, and `onStep(direction)` adds steppers. `footer` sits
+ * below the number, inside the frame.
  */
 export function NumberField({
   label,
@@ -20,6 +21,7 @@ export function NumberField({
   value,
   errorMessage,
   leading,
+  footer,
   onStep,
   onFocus,
   onBlur,
@@ -65,6 +67,7 @@ export function NumberField({
         </View>
         {onStep ? <Stepper label={label} onStep={onStep} /> : null}
       </Row>
+      {footer}
     </FieldFrame>
   );
 }

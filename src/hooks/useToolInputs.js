@@ -4,9 +4,17 @@ import * as v from 'valibot';
 import { toolInputsModel } from '../storage/models/toolInputs';
 import { useCollection } from './useCollection';
 
+function rememberInputs(collection, toolId, inputs) {
+  collection
+    .update((data) => (data[toolId] === inputs ? data : { ...data, [toolId]: inputs }))
+    // The tool works without this write, and the next change retries it.
+    .catch(() => {});
+}
+
 /**
  * `useState` whose value is remembered under `toolId`. A stored value that fails `schema` is
  * replaced by `defaultInputs`; `initialInputs`, if given, takes precedence over both.
+ * The third result, `resetInputs()`, restores `defaultInputs`, even as the screen closes.
  */
 export function useToolInputs(toolId, { schema, defaultInputs, initialInputs }) {
   const collection = useCollection(toolInputsModel);
@@ -15,12 +23,12 @@ export function useToolInputs(toolId, { schema, defaultInputs, initialInputs }) 
     return initialInputs ?? (v.is(schema, storedInputs) ? storedInputs : defaultInputs);
   });
 
-  useEffect(() => {
-    collection
-      .update((data) => (data[toolId] === inputs ? data : { ...data, [toolId]: inputs }))
-      // The tool works without this write, and the next change retries it.
-      .catch(() => {});
-  }, [collection, toolId, inputs]);
+  useEffect(() => rememberInputs(collection, toolId, inputs), [collection, toolId, inputs]);
 
-  return [inputs, setInputs];
+  function resetInputs() {
+    setInputs(defaultInputs);
+    rememberInputs(collection, toolId, defaultInputs);
+  }
+
+  return [inputs, setInputs, resetInputs];
 }
