@@ -47,14 +47,13 @@ export function convertToMinorUnits(amount, currency) {
   return Big(amount).times(getMinorUnitsPerMajor(currency)).toNumber();
 }
 
-/** Formats `amountMinor` as a field's text, with no symbol or grouping: 2400 USD is "24.00". */
-export function formatAmount(amountMinor, currency) {
-  const amount = Big(amountMinor).div(getMinorUnitsPerMajor(currency));
-  return formatFixed(amount, CURRENCIES[currency].decimalCount);
+export function convertToMajorUnits(amountMinor, currency) {
+  return Big(amountMinor).div(getMinorUnitsPerMajor(currency)).toNumber();
 }
 
 /** Formats `amountMinor` for display: 3600 JPY is "¥3,600". */
 export function formatMoney(amountMinor, currency) {
-  const amountText = formatAmount(amountMinor, currency).replace(THOUSANDS_BOUNDARY, ',');
-  return `${CURRENCIES[currency].symbol}${amountText}`;
+  const { symbol, decimalCount } = CURRENCIES[currency];
+  const amountText = formatFixed(convertToMajorUnits(amountMinor, currency), decimalCount);
+  return `${symbol}${amountText.replace(THOUSANDS_BOUNDARY, ',')}`;
 }

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { convertToMinorUnits, CURRENCIES, formatAmount, formatMoney } from './money';
+import { convertToMajorUnits, convertToMinorUnits, CURRENCIES, formatMoney } from './money';
 
 test.each([
   [19.99, 'USD', 1999],
@@ -20,10 +20,10 @@ test.each([
   expect(formatMoney(amountMinor, currency)).toBe(expectedText);
 });
 
-test('preserves any amount through a field’s text', () => {
+test('preserves any amount through major units', () => {
   fc.assert(
     fc.property(fc.nat(), fc.constantFrom(...Object.keys(CURRENCIES)), (amountMinor, currency) => {
-      const amount = Number(formatAmount(amountMinor, currency));
+      const amount = convertToMajorUnits(amountMinor, currency);
 
       expect(convertToMinorUnits(amount, currency)).toBe(amountMinor);
     })

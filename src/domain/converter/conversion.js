@@ -11,8 +11,9 @@ export function isTemperatureUnit(unitId) {
   return UNITS[unitId].absoluteZero !== undefined;
 }
 
-export function getValueRange(unitId) {
-  return { min: UNITS[unitId].absoluteZero ?? 0, max: MAX_VALUE };
+export function getValueRule(unitId) {
+  const { symbol, absoluteZero } = UNITS[unitId];
+  return { label: 'Value', unit: symbol, min: absoluteZero ?? 0, max: MAX_VALUE, step: 1 };
 }
 
 /** Returns the unrounded result as a Big. Both units must belong to one category. */

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { convertValue, formatConversion, getValueRange } from './conversion';
+import { convertValue, formatConversion, getValueRule } from './conversion';
 import { CATEGORIES } from './units';
 
 const conversionArbitrary = fc.constantFrom(...Object.values(CATEGORIES)).chain(({ unitIds }) =>
@@ -60,7 +60,7 @@ test.each([
   ['celsius', -273.15],
   ['fahrenheit', -459.67],
 ])('limits %s to a minimum of %p', (unitId, expectedMin) => {
-  expect(getValueRange(unitId).min).toBe(expectedMin);
+  expect(getValueRule(unitId).min).toBe(expectedMin);
 });
 
 test('returns the original value after a round trip', () => {

@@ -16,3 +16,7 @@ export function assessWater(waterTest) {
 
   return { testedCount: results.length, passCount: results.length - failures.length, failures };
 }
+
+export function formatPassCount({ passCount, testedCount }) {
+  return `${passCount} of ${testedCount} in range`;
+}

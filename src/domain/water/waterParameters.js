@@ -64,3 +64,10 @@ export const WATER_PARAMETERS = [
     },
   },
 ];
+
+/** Returns an object that maps each parameter's `id` to `getValue(parameter)`. */
+export function mapWaterParameters(getValue) {
+  return Object.fromEntries(
+    WATER_PARAMETERS.map((parameter) => [parameter.id, getValue(parameter)])
+  );
+}

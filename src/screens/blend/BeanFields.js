@@ -1,0 +1,85 @@
+import { useWindowDimensions, View } from 'react-native';
+
+import { IconButton } from '../../components/IconButton';
+import { NumberField } from '../../components/NumberField';
+import { Row } from '../../components/Row';
+import { TextField } from '../../components/TextField';
+import { RADIUS, SPACING } from '../../constants/theme';
+import { createThemedStyles } from '../../context/theme';
+import { getBeanLabel } from '../../domain/blend/blendForm';
+import { BLEND_RULES } from '../../domain/blend/blendRules';
+import { CURRENCIES } from '../../domain/blend/money';
+import { BEAN_COLORS } from './beanColors';
+
+const COST_MIN_WIDTH = 128;
+const SHARE_MIN_WIDTH = 204;
+
+/** The fields of the component at `index` of a `useBlendForm` result. */
+export function BeanFields({ form, index }) {
+  const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
+  const { key, name, cost, share } = form.inputs.beans[index];
+  const fields = form.fields.beans[index];
+  const beanLabel = getBeanLabel(fields.name.value, index);
+
+  return (
+    <View role="group" aria-label={beanLabel} style={styles.group}>
+      <Row gap={SPACING.xs}>
+        <View style={[styles.swatch, { backgroundColor: BEAN_COLORS[index] }]} />
+        <TextField
+          label="Bean name"
+          placeholder={beanLabel}
+          value={name}
+          errorMessage={fields.name.errorMessage}
+          onChangeText={(text) => form.updateBean(key, { name: text })}
+          autoCapitalize="words"
+          returnKeyType="done"
+          style={styles.name}
+        />
+        <IconButton
+          icon="trash-outline"
+          variant="plain"
+          label={`Remove ${beanLabel}`}
+          disabled={form.inputs.beans.length === 1}
+          onPress={() => form.removeBean(key)}
+        />
+      </Row>
+      <Row canWrap gap={6} style={styles.numbers}>
+        <NumberField
+          label={BLEND_RULES.cost.label}
+          prefix={CURRENCIES[form.inputs.currency].symbol}
+          placeholder="–"
+          value={cost}
+          errorMessage={fields.cost.isEmpty ? null : fields.cost.errorMessage}
+          onChangeText={(text) => form.updateBean(key, { cost: text })}
+          style={[styles.number, { flexBasis: COST_MIN_WIDTH * fontScale }]}
+        />
+        <NumberField
+          label={BLEND_RULES.share.label}
+          unit="%"
+          placeholder="–"
+          value={share}
+          errorMessage={fields.share.isEmpty ? null : fields.share.errorMessage}
+          onChangeText={(text) => form.updateBean(key, { share: text })}
+          onStep={(direction) =>
+            form.updateBean(key, { share: form.getSteppedText(fields.share, direction, 'share') })
+          }
+          style={[styles.number, { flexBasis: SHARE_MIN_WIDTH * fontScale }]}
+        />
+      </Row>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  group: {
+    gap: 6,
+    padding: 6,
+    borderRadius: RADIUS.card + 6,
+    backgroundColor: colors.surfaceMuted,
+  },
+  swatch: { width: 18, height: 18, marginHorizontal: SPACING.sm, borderRadius: RADIUS.full },
+  name: { flex: 1 },
+  numbers: { alignItems: 'stretch' },
+  number: { flexGrow: 1, flexShrink: 1 },
+}));
