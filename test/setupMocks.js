@@ -13,3 +13,11 @@ jest.mock('react-native-get-random-values', () => ({}));
 jest.mock('expo-localization', () => ({
   getLocales: jest.fn(() => [{ decimalSeparator: '.', currencyCode: 'USD' }]),
 }));
+jest.mock('expo-file-system', () => require('./mocks/expoFileSystem'));
+jest.mock('expo-image-manipulator', () => require('./mocks/expoImageManipulator'));
+jest.mock('expo-image-picker', () => require('./mocks/expoImagePicker'));
+jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
+jest.mock('expo-mail-composer', () => ({ isAvailableAsync: jest.fn(), composeAsync: jest.fn() }));
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => {}) }));
+jest.mock('react-native-view-shot', () => ({ captureRef: jest.fn(async () => '/9j/2Q==') }));
+jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');

@@ -1,6 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { AppState } from 'react-native';
 
+import { resetImagePicker } from './mocks/expoImagePicker';
+import { resetDisk } from './mocks/memoryDisk';
+
 const STORAGE_METHOD_NAMES = ['getItem', 'setItem', 'removeItem', 'multiSet', 'multiRemove'];
 const storageImplementations = STORAGE_METHOD_NAMES.map((name) => [
   name,
@@ -21,6 +24,8 @@ AppState.emitChange = (state) => {
 beforeEach(async () => {
   jest.useFakeTimers({ now: new Date(2027, 2, 2, 9, 41) });
   jest.clearAllMocks();
+  resetDisk();
+  resetImagePicker();
   AppState.currentState = 'active';
   for (const [name, implementation] of storageImplementations) {
     AsyncStorage[name].mockImplementation(implementation);

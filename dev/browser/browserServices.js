@@ -1,2 +1,18 @@
+import { captureRef } from 'react-native-view-shot';
+
+import { links } from '../../src/services/links';
+import { DatePicker } from './DatePicker';
+import { photos } from './photos';
+import { share } from './share';
+
 /** Stand-ins for the device capabilities that a browser lacks. They override `deviceServices`. */
-export const browserServices = {};
+export const browserServices = {
+  DatePicker,
+  links: { ...links, openSettings: async () => window.alert('A phone opens Settings here.') },
+  mail: { getIsAvailable: async () => false },
+  photos,
+  share,
+  viewCapture: {
+    captureView: (viewRef) => captureRef(viewRef, { format: 'jpg', result: 'data-uri' }),
+  },
+};

@@ -1,14 +1,26 @@
+import { clipboard } from './clipboard';
+import { DatePicker } from './DatePicker';
 import { haptics } from './haptics';
 import { keepAwake } from './keepAwake';
 import { links } from './links';
 import { locale } from './locale';
+import { mail } from './mail';
 import { network } from './network';
+import { photos } from './photos';
+import { share } from './share';
+import { viewCapture } from './viewCapture';
 
 /** The real adapter for each device capability. An entry point adds `billing`. */
 export const deviceServices = {
+  clipboard,
+  DatePicker,
   haptics,
   keepAwake,
   links,
   locale,
+  mail,
   network,
+  photos,
+  share,
+  viewCapture,
 };
