@@ -81,6 +81,8 @@ const useStyles = createThemedStyles((colors) => ({
     width: '100%',
     height: '100%',
     padding: 0,
+    // Android's font padding would push the digits off the baseline of the prefix.
+    includeFontPadding: false,
     fontFamily: FONTS.semibold,
     fontSize: 24,
     fontVariant: ['tabular-nums'],

@@ -7,6 +7,7 @@ import { Icon } from '../components/Icon';
 import { Touchable } from '../components/Touchable';
 import { SPACING } from '../constants/theme';
 import { createThemedStyles } from '../context/theme';
+import { RunningTimerBar } from '../screens/timer/RunningTimerBar';
 import { TAB_ROUTES } from './routes';
 
 export function TabBar({ state, navigation, insets }) {
@@ -21,6 +22,7 @@ export function TabBar({ state, navigation, insets }) {
 
   return (
     <View onLayout={(event) => reportHeight(event.nativeEvent.layout.height)}>
+      <RunningTimerBar />
       <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
         {state.routes.map((route, index) => {
           const isSelected = index === state.index;

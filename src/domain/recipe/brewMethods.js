@@ -1,13 +1,12 @@
-import { formatField } from './recipeFields';
+import { formatField, formatWeights } from './recipeFields';
 import { createRecipe } from './solveRecipe';
 
-/** `yieldStepG` and `ratioStep` are the increments of the calculator's steppers. */
+/** `steps` holds the increment of each field's stepper. */
 export const BREW_METHODS = {
   espresso: {
     title: 'Espresso',
     defaultRecipe: createRecipe({ method: 'espresso', doseG: 18, yieldG: 36 }),
-    yieldStepG: 1,
-    ratioStep: 0.1,
+    steps: { dose: 0.5, yield: 1, ratio: 0.1 },
     presets: [
       { title: 'Ristretto', ratio: 1.5 },
       { title: 'Classic', ratio: 2 },
@@ -17,8 +16,7 @@ export const BREW_METHODS = {
   v60: {
     title: 'V60',
     defaultRecipe: createRecipe({ method: 'v60', doseG: 30, yieldG: 500 }),
-    yieldStepG: 10,
-    ratioStep: 0.5,
+    steps: { dose: 1, yield: 10, ratio: 0.5 },
     presets: [
       { title: 'Rich', ratio: 15 },
       { title: 'Classic', ratio: 50 / 3 },
@@ -28,8 +26,7 @@ export const BREW_METHODS = {
   frenchpress: {
     title: 'French press',
     defaultRecipe: createRecipe({ method: 'frenchpress', doseG: 30, yieldG: 500 }),
-    yieldStepG: 10,
-    ratioStep: 0.5,
+    steps: { dose: 1, yield: 10, ratio: 0.5 },
     presets: [
       { title: 'Bold', ratio: 13 },
       { title: 'Rich', ratio: 15 },
@@ -39,6 +36,16 @@ export const BREW_METHODS = {
 };
 
 export const BREW_METHOD_IDS = Object.keys(BREW_METHODS);
+
+export const BREW_METHOD_OPTIONS = BREW_METHOD_IDS.map((value) => ({
+  value,
+  label: BREW_METHODS[value].title,
+}));
+
+/** "V60 · 30 g : 500 g" */
+export function formatRecipeTitle(recipe) {
+  return `${BREW_METHODS[recipe.method].title} · ${formatWeights(recipe)}`;
+}
 
 /** Returns the preset whose displayed ratio equals that of `recipe`, or undefined. */
 export function findPreset(recipe) {

@@ -3,7 +3,7 @@ import Big from 'big.js';
 import { clamp } from '../numbers/clamp';
 import { RECIPE_FIELDS } from '../recipe/recipeFields';
 import { createRecipe } from '../recipe/solveRecipe';
-import { classifyShotTime, SHOT_WINDOW } from './shotTime';
+import { SHOT_WINDOW } from './shotTime';
 
 export const TASTE_LABELS = {
   sour: 'Sour',
@@ -30,16 +30,16 @@ const SUGGESTIONS = [
   },
   {
     id: 'grindFiner',
-    matches: (shot) => classifyShotTime(shot.seconds) === 'fast',
+    matches: (shot) => shot.seconds < SHOT_WINDOW.min,
     title: 'Grind finer',
-    reason: `It ran in under ${SHOT_WINDOW.minSeconds} seconds. A finer grind slows the water down.`,
+    reason: `It ran in under ${SHOT_WINDOW.min} seconds. A finer grind slows the water down.`,
     lessonId: 'grind-and-flow',
   },
   {
     id: 'grindCoarser',
-    matches: (shot) => classifyShotTime(shot.seconds) === 'slow',
+    matches: (shot) => shot.seconds > SHOT_WINDOW.max,
     title: 'Grind coarser',
-    reason: `It took over ${SHOT_WINDOW.maxSeconds} seconds. A coarser grind lets the water through.`,
+    reason: `It took over ${SHOT_WINDOW.max} seconds. A coarser grind lets the water through.`,
     lessonId: 'grind-and-flow',
   },
   {

@@ -1,3 +1,4 @@
+import { BREW_METHODS } from '../recipe/brewMethods';
 import { createStages, getDurationMs } from './stages';
 
 export const TIMER_STATUSES = ['idle', 'running', 'paused', 'finished'];
@@ -5,9 +6,29 @@ export const TIMER_STATUSES = ['idle', 'running', 'paused', 'finished'];
 /** A timer is reset once this much time has passed since its end. */
 const RETENTION_MS = 30 * 60 * 1000;
 
-/** `elapsedMs` is the brew time as of the clock reading `updatedAtMs`. */
+/** The Stop button replaces Start, so an earlier press is the second half of a double tap. */
+const MIN_STOP_ELAPSED_MS = 1000;
+
+/**
+ * `elapsedMs` is the brew time as of the clock reading `updatedAtMs`. `lastRecipes` holds the
+ * previous recipe of each method.
+ */
 export function createTimer(recipe) {
-  return { recipe, status: 'idle', elapsedMs: 0, updatedAtMs: 0 };
+  return { recipe, lastRecipes: {}, status: 'idle', elapsedMs: 0, updatedAtMs: 0 };
+}
+
+export function resetTimer(timer) {
+  return { ...timer, status: 'idle', elapsedMs: 0 };
+}
+
+export function loadRecipe(timer, recipe) {
+  const lastRecipes = { ...timer.lastRecipes, [timer.recipe.method]: timer.recipe };
+  return { ...resetTimer(timer), recipe, lastRecipes };
+}
+
+export function selectMethod(timer, method) {
+  if (method === timer.recipe.method) return timer;
+  return loadRecipe(timer, timer.lastRecipes[method] ?? BREW_METHODS[method].defaultRecipe);
 }
 
 /** An espresso counts up until it is stopped; the other methods finish after their last stage. */
@@ -32,7 +53,7 @@ export function getProgress(timer) {
 /** Brings `timer` up to `nowMs`. The result does not depend on how often this is called. */
 export function advanceTimer(timer, nowMs) {
   if (timer.status === 'finished' && nowMs - timer.updatedAtMs > RETENTION_MS) {
-    return createTimer(timer.recipe);
+    return resetTimer(timer);
   }
   if (timer.status !== 'running') return timer;
 
@@ -40,7 +61,7 @@ export function advanceTimer(timer, nowMs) {
   const elapsedMs = timer.elapsedMs + Math.max(0, nowMs - timer.updatedAtMs);
   const durationMs = getDurationMs(createStages(timer.recipe));
   const overrunMs = elapsedMs - durationMs;
-  if (overrunMs > RETENTION_MS) return createTimer(timer.recipe);
+  if (overrunMs > RETENTION_MS) return resetTimer(timer);
   if (overrunMs >= 0 && !isOpenEnded(timer)) {
     return { ...timer, status: 'finished', elapsedMs: durationMs, updatedAtMs: nowMs - overrunMs };
   }
@@ -59,17 +80,14 @@ export function pauseTimer(timer, nowMs) {
   return currentTimer.status === 'running' ? { ...currentTimer, status: 'paused' } : currentTimer;
 }
 
-export function resetTimer(timer) {
-  return createTimer(timer.recipe);
-}
-
 export function isInProgress(timer) {
   return timer.status === 'running' || timer.status === 'paused';
 }
 
 export function stopTimer(timer, nowMs) {
   const currentTimer = advanceTimer(timer, nowMs);
-  if (!isInProgress(currentTimer)) return currentTimer;
+  if (!isInProgress(currentTimer) || currentTimer.elapsedMs < MIN_STOP_ELAPSED_MS)
+    return currentTimer;
   return { ...currentTimer, status: 'finished', updatedAtMs: nowMs };
 }
 

@@ -4,7 +4,9 @@ import {
   createTimer,
   getCue,
   getProgress,
+  loadRecipe,
   pauseTimer,
+  selectMethod,
   resetTimer,
   skipStage,
   startTimer,
@@ -86,6 +88,16 @@ describe('commands', () => {
 
   test('stops an espresso at its elapsed time', () => {
     expect(stopTimer(espresso, 27400)).toMatchObject({ status: 'finished', elapsedMs: 27400 });
+  });
+
+  test('ignores a stop in the first second', () => {
+    expect(stopTimer(espresso, 999).status).toBe('running');
+  });
+
+  test('returns to the last recipe of a method', () => {
+    const timer = loadRecipe(espresso, { method: 'v60', doseG: 15, yieldG: 250 });
+
+    expect(selectMethod(selectMethod(timer, 'frenchpress'), 'v60').recipe.doseG).toBe(15);
   });
 
   test('skips to the start of the next stage', () => {

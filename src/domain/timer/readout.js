@@ -1,0 +1,85 @@
+import { formatFixed } from '../numbers/decimal';
+import { formatWeights } from '../recipe/recipeFields';
+import {
+  classifyShotTime,
+  describeShotTime,
+  getShotSeconds,
+  SHOT_WINDOW_TEXT,
+} from '../shots/shotTime';
+import { getProgress, isOpenEnded } from './timer';
+
+/** The shot time that fills the ring of an espresso. */
+export const SHOT_RING_SECONDS = 40;
+
+/** `formatClock(63)` returns "1:03". */
+export function formatClock(seconds) {
+  return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
+}
+
+function getStageText(stage) {
+  const targetText = stage.targetG === undefined ? null : `${stage.targetG} g`;
+  return { label: stage.label, instruction: stage.instruction, targetText };
+}
+
+function getEspressoReadout(timer, { stages, stageIndex }) {
+  const seconds = getShotSeconds(timer.elapsedMs);
+  const isEarly = classifyShotTime(seconds) === 'low';
+  const readout = {
+    timeText: formatFixed(seconds, 1),
+    caption: isEarly ? `Aim for ${SHOT_WINDOW_TEXT}` : describeShotTime(seconds),
+  };
+  if (timer.status === 'idle') {
+    return { ...readout, label: formatWeights(timer.recipe), instruction: 'Start with the pump' };
+  }
+  if (timer.status === 'finished') {
+    return {
+      ...readout,
+      label: 'Shot pulled',
+      instruction: 'Now taste it',
+      caption: describeShotTime(seconds),
+    };
+  }
+  return { ...readout, ...getStageText(stages[stageIndex]) };
+}
+
+function getFilterReadout(timer, { stages, stageIndex, stageRemainingMs, durationMs }) {
+  const totalText = formatClock(durationMs / 1000);
+  if (timer.status === 'idle') {
+    return {
+      label: formatWeights(timer.recipe),
+      timeText: totalText,
+      instruction: 'Start as you pour',
+      caption: 'Zero the scale first',
+    };
+  }
+  if (timer.status === 'finished') {
+    return {
+      label: 'Brew complete',
+      timeText: totalText,
+      instruction: 'Pour and enjoy',
+      caption: 'Every stage done',
+    };
+  }
+  return {
+    ...getStageText(stages[stageIndex]),
+    timeText: formatClock(Math.ceil(stageRemainingMs / 1000)),
+    caption: `${formatClock(Math.floor(timer.elapsedMs / 1000))} of ${totalText}`,
+  };
+}
+
+/**
+ * Returns the text that the timer shows: `{ label, timeText, instruction, targetText, caption }`.
+ * An espresso counts up in tenths; the other methods count each stage down.
+ */
+export function getReadout(timer) {
+  const getMethodReadout = isOpenEnded(timer) ? getEspressoReadout : getFilterReadout;
+  const readout = getMethodReadout(timer, getProgress(timer));
+  return timer.status === 'paused' ? { ...readout, label: 'Paused' } : readout;
+}
+
+/** Returns how full the ring is, from 0 to 1. */
+export function getRingFraction(timer) {
+  if (isOpenEnded(timer)) return Math.min(1, timer.elapsedMs / (SHOT_RING_SECONDS * 1000));
+  const { stages, stageIndex, stageRemainingMs } = getProgress(timer);
+  return 1 - stageRemainingMs / (stages[stageIndex].seconds * 1000);
+}
