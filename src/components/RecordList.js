@@ -17,12 +17,20 @@ import { PAGE_CONTENT_STYLE } from './screen/Screen';
  * - `getRowProps(record)` returns ListRow props. An `action` sits before the delete button.
  * - `getDeletePrompt(record)` returns the `{ title, message }` to confirm.
  * - `emptyState` holds EmptyState props. Its action goes back unless it has `onAction`.
+ * - `isListed(record)` selects a subset of the records.
  * - `header` appears above the records, if there are any.
  */
-export function RecordList({ model, header, emptyState, getRowProps, getDeletePrompt }) {
+export function RecordList({
+  model,
+  header,
+  emptyState,
+  getRowProps,
+  getDeletePrompt,
+  isListed = () => true,
+}) {
   const navigation = useNavigation();
   const collection = useCollection(model);
-  const records = useModelData(model);
+  const records = useModelData(model).filter(isListed);
   const deleteAfterConfirming = useConfirmedDelete();
 
   function deleteRecord(record) {

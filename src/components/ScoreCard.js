@@ -8,7 +8,7 @@ import { HeroCard } from './HeroCard';
 import { ProgressRing } from './ProgressRing';
 
 /** The headline of a result: `score` from 0 to 100 in a ring. `isSuccess` celebrates it. */
-export function ScoreCard({ score, suffix = '', detail, title, message, isSuccess }) {
+export function ScoreCard({ score, suffix = '', detail, title, message, isSuccess, children }) {
   const progress = useAnimatedFraction(score / 100, 0);
   return (
     <HeroCard style={styles.card}>
@@ -25,6 +25,7 @@ export function ScoreCard({ score, suffix = '', detail, title, message, isSucces
       <AppText variant="small" color="textMuted" align="center">
         {message}
       </AppText>
+      {children}
     </HeroCard>
   );
 }
