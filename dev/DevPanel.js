@@ -2,7 +2,7 @@ import { useFonts } from 'expo-font';
 import { useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { FONT_ASSETS } from '../src/bootstrap/fonts';
+import { FONT_ASSETS } from '../src/constants/fonts';
 import { AppText } from '../src/components/AppText';
 import { Button } from '../src/components/Button';
 import { ChipGroup } from '../src/components/ChipGroup';

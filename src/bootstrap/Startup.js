@@ -2,10 +2,10 @@ import { loadAsync } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
 
+import { FONT_ASSETS } from '../constants/fonts';
 import { useServices } from '../context/services';
 import { useAppStateListener } from '../hooks/useAppStateListener';
 import { STARTUP_MODELS } from '../navigation/routes';
-import { FONT_ASSETS } from './fonts';
 
 SplashScreen.preventAutoHideAsync();
 

@@ -3,11 +3,12 @@ import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import { PlayfairDisplay_700Bold } from '@expo-google-fonts/playfair-display/700Bold';
 import Ionicons from '@expo/vector-icons/Ionicons';
 
-import { FONTS } from '../constants/theme';
+import { FONTS } from './theme';
 
-export const FONT_ASSETS = {
+export const TEXT_FONT_ASSETS = {
   [FONTS.serif]: PlayfairDisplay_700Bold,
   [FONTS.regular]: Inter_400Regular,
   [FONTS.semibold]: Inter_600SemiBold,
-  ...Ionicons.font,
 };
+
+export const FONT_ASSETS = { ...TEXT_FONT_ASSETS, ...Ionicons.font };

@@ -1,0 +1,50 @@
+import { formatLongDate } from '../dates/formatDate';
+import { countCodePoints, normalizeLine } from '../text/readText';
+
+const MIN_NAME_LENGTH = 2;
+const MAX_NAME_LENGTH = 60;
+const ID_LENGTH = 8;
+const CROCKFORD_ALPHABET = '0123456789ABCDEFGHJKMNPQRSTVWXYZ';
+
+export const CERTIFICATE_TITLE = 'Certificate of completion';
+export const CERTIFICATE_STATEMENT = 'has passed all eight modules of the Demitasse barista course';
+
+function getNameError(name) {
+  const length = countCodePoints(name);
+  if (length < MIN_NAME_LENGTH || length > MAX_NAME_LENGTH) {
+    return `Enter a name of ${MIN_NAME_LENGTH} to ${MAX_NAME_LENGTH} characters.`;
+  }
+  return /\p{L}/u.test(name) ? null : 'A name needs at least one letter.';
+}
+
+/** Reads the "Full name" field. Returns `{ value, errorMessage }`, exactly one of which is null. */
+export function readFullName(text) {
+  const name = normalizeLine(text);
+  const errorMessage = getNameError(name);
+  return { value: errorMessage ? null : name, errorMessage };
+}
+
+export function createCertificateId(getRandomNumber) {
+  const getCharacter = () => CROCKFORD_ALPHABET[Math.floor(getRandomNumber() * CROCKFORD_ALPHABET.length)];
+  return Array.from({ length: ID_LENGTH }, getCharacter).join('');
+}
+
+/** Returns the time of the last module's first pass, or null while any of `modules` has none. */
+export function getCompletionTime(modules, attempts) {
+  const firstPasses = modules.map((module) => attempts.find((attempt) => attempt.moduleId === module.id && attempt.passed));
+  if (firstPasses.includes(undefined)) return null;
+  return firstPasses.map((attempt) => attempt.takenAt).sort().at(-1);
+}
+
+/** Returns the same instant as `time`, written with the local UTC offset, so it keeps its local date. */
+export function toLocalTimestamp(time) {
+  const offsetMinutes = -new Date(time).getTimezoneOffset();
+  const localTime = new Date(Date.parse(time) + offsetMinutes * 60_000).toISOString().slice(0, -1);
+  const offsetText = new Date(Math.abs(offsetMinutes) * 60_000).toISOString().slice(11, 16);
+  return `${localTime}${offsetMinutes < 0 ? '-' : '+'}${offsetText}`;
+}
+
+/** Formats the date part of `issuedAt`, which does not change when the phone changes time zone. */
+export function formatIssueDate(issuedAt) {
+  return formatLongDate(`${issuedAt.slice(0, 10)}T12:00:00`);
+}
