@@ -1,11 +1,9 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { AppState, Linking } from 'react-native';
 
 import { App } from '../App';
 import { createFakeBilling } from '../dev/fakeBilling';
 import { createCachedEntitlement, writeModelData } from '../dev/seed';
-import { KEY_PREFIX } from '../src/constants/storage';
 import { deviceServices } from '../src/services/deviceServices';
 
 // Startup, deep linking and a route's storage load each need a render before the next can begin.
@@ -63,16 +61,4 @@ export async function setAppState(state) {
   await settleApp();
 }
 
-/** Returns the stored data of the model `modelName`, or undefined if there is none. */
-export async function readStoredData(modelName) {
-  return JSON.parse(await AsyncStorage.getItem(KEY_PREFIX + modelName))?.data;
-}
-
-/** Makes every write to `modelName` reject. Returns a function that lets writes succeed again. */
-export function failWrites(modelName) {
-  const setItem = AsyncStorage.setItem.getMockImplementation();
-  AsyncStorage.setItem.mockImplementation((key, value) =>
-    key === KEY_PREFIX + modelName ? Promise.reject(new Error('Disk is full')) : setItem(key, value)
-  );
-  return () => AsyncStorage.setItem.mockImplementation(setItem);
-}
+export { failWrites, readStoredData } from './storage';

@@ -2,6 +2,7 @@ import { captureRef } from 'react-native-view-shot';
 
 import { links } from '../../src/services/links';
 import { DatePicker } from './DatePicker';
+import { pdf } from './pdf';
 import { photos } from './photos';
 import { share } from './share';
 
@@ -10,6 +11,7 @@ export const browserServices = {
   DatePicker,
   links: { ...links, openSettings: async () => window.alert('A phone opens Settings here.') },
   mail: { getIsAvailable: async () => false },
+  pdf,
   photos,
   share,
   viewCapture: {

@@ -6,6 +6,7 @@ import { links } from './links';
 import { locale } from './locale';
 import { mail } from './mail';
 import { network } from './network';
+import { pdf } from './pdf';
 import { photos } from './photos';
 import { share } from './share';
 import { viewCapture } from './viewCapture';
@@ -20,6 +21,7 @@ export const deviceServices = {
   locale,
   mail,
   network,
+  pdf,
   photos,
   share,
   viewCapture,

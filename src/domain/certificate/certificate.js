@@ -25,15 +25,21 @@ export function readFullName(text) {
 }
 
 export function createCertificateId(getRandomNumber) {
-  const getCharacter = () => CROCKFORD_ALPHABET[Math.floor(getRandomNumber() * CROCKFORD_ALPHABET.length)];
+  const getCharacter = () =>
+    CROCKFORD_ALPHABET[Math.floor(getRandomNumber() * CROCKFORD_ALPHABET.length)];
   return Array.from({ length: ID_LENGTH }, getCharacter).join('');
 }
 
 /** Returns the time of the last module's first pass, or null while any of `modules` has none. */
 export function getCompletionTime(modules, attempts) {
-  const firstPasses = modules.map((module) => attempts.find((attempt) => attempt.moduleId === module.id && attempt.passed));
+  const firstPasses = modules.map((module) =>
+    attempts.find((attempt) => attempt.moduleId === module.id && attempt.passed)
+  );
   if (firstPasses.includes(undefined)) return null;
-  return firstPasses.map((attempt) => attempt.takenAt).sort().at(-1);
+  return firstPasses
+    .map((attempt) => attempt.takenAt)
+    .sort()
+    .at(-1);
 }
 
 /** Returns the same instant as `time`, written with the local UTC offset, so it keeps its local date. */

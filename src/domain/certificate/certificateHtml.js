@@ -37,17 +37,25 @@ function createField(label, value, x) {
 }
 
 function createFrame() {
-  const corners = [[44, 44], [748, 44], [44, 566], [748, 566]];
+  const corners = [
+    [44, 44],
+    [748, 44],
+    [44, 566],
+    [748, 566],
+  ];
   return [
     `<rect x="26" y="26" width="740" height="558" fill="${FIXED_COLORS.paper}" stroke="${LIGHT_COLORS.primary}" stroke-width="9"/>`,
     `<rect x="44" y="44" width="704" height="522" fill="none" stroke="${FIXED_COLORS.gold}" stroke-width="1.2"/>`,
-    ...corners.map(([x, y]) => `<path d="M${x} ${y - 7}l7 7-7 7-7-7z" fill="${FIXED_COLORS.gold}"/>`),
+    ...corners.map(
+      ([x, y]) => `<path d="M${x} ${y - 7}l7 7-7 7-7-7z" fill="${FIXED_COLORS.gold}"/>`
+    ),
   ];
 }
 
 function createStyles(fontsBase64) {
   const fontFaces = Object.entries(fontsBase64).map(
-    ([family, base64]) => `@font-face { font-family: ${family}; src: url(data:font/ttf;base64,${base64}); }`
+    ([family, base64]) =>
+      `@font-face { font-family: ${family}; src: url(data:font/ttf;base64,${base64}); }`
   );
   return `${fontFaces.join('\n')}
     @page { size: ${PAGE_SIZE.width}pt ${PAGE_SIZE.height}pt; margin: 0; }
@@ -65,7 +73,10 @@ function createStyles(fontsBase64) {
  * is a single SVG, so it scales to the page width of either platform's print engine.
  */
 export function createCertificateHtml({ certificate, moduleTitles, fontsBase64 }) {
-  const moduleLines = [moduleTitles.slice(0, MODULES_PER_LINE), moduleTitles.slice(MODULES_PER_LINE)];
+  const moduleLines = [
+    moduleTitles.slice(0, MODULES_PER_LINE),
+    moduleTitles.slice(MODULES_PER_LINE),
+  ];
   const elements = [
     ...createFrame(),
     createText(PUBLISHER.issuerName.toUpperCase(), { y: 110, size: 12, className: 'overline' }),
@@ -74,7 +85,9 @@ export function createCertificateHtml({ certificate, moduleTitles, fontsBase64 }
     createText('This certifies that', { y: 230, size: 14 }),
     ...createName(certificate.fullName),
     createText(CERTIFICATE_STATEMENT, { y: 362, size: 15 }),
-    ...moduleLines.map((titles, index) => createText(titles.join('  ·  '), { y: 392 + index * 17, size: 10.5 })),
+    ...moduleLines.map((titles, index) =>
+      createText(titles.join('  ·  '), { y: 392 + index * 17, size: 10.5 })
+    ),
     `<svg x="${CENTER_X - 48}" y="444" width="96" height="96">${createSealSvg(LIGHT_COLORS.accent)}</svg>`,
     ...createField('Completed', formatIssueDate(certificate.issuedAt), 196),
     ...createField('Certificate ID', certificate.id, 596),

@@ -11,14 +11,19 @@ function getCharacterWidth(character) {
 }
 
 function getFittingSize(line, maxWidth) {
-  const widthEm = Array.from(line).reduce((total, character) => total + getCharacterWidth(character), 0);
+  const widthEm = Array.from(line).reduce(
+    (total, character) => total + getCharacterWidth(character),
+    0
+  );
   return Math.floor(maxWidth / widthEm);
 }
 
 /** Splits `name` at the space nearest its middle, or returns it whole if it has none. */
 function splitName(name) {
   const getDistance = (index) => Math.abs(index - name.length / 2);
-  const [index] = Array.from(name.matchAll(/ /g), (match) => match.index).sort((a, b) => getDistance(a) - getDistance(b));
+  const [index] = Array.from(name.matchAll(/ /g), (match) => match.index).sort(
+    (a, b) => getDistance(a) - getDistance(b)
+  );
   return index === undefined ? [name] : [name.slice(0, index), name.slice(index + 1)];
 }
 

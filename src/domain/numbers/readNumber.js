@@ -12,9 +12,9 @@ export function getRangeMessage({ label, min, max, unit }) {
 }
 
 function getAmbiguityMessage(text, decimalSeparator) {
-  const [integerDigits, fractionDigits] = text.trim().split(/[.,]/);
-  const decimalText = `${integerDigits}${decimalSeparator}${fractionDigits}`;
-  return `“${text.trim()}” is ambiguous. Type ${integerDigits}${fractionDigits} or ${decimalText}.`;
+  const typedText = text.trim();
+  const replaceSeparator = (replacement) => typedText.replace(/[.,，．٫]/, replacement);
+  return `“${typedText}” is ambiguous. Type ${replaceSeparator('')} or ${replaceSeparator(decimalSeparator)}.`;
 }
 
 function getErrorMessage(text, { value, error }, rule, decimalSeparator) {

@@ -18,7 +18,9 @@ export function CertificatePreview({ fullName, dateText, idText }) {
         <View style={styles.paper}>
           <View style={styles.rule}>
             <Seal size={60} />
-            <AppText variant="overline" color="accent" align="center">{CERTIFICATE_TITLE}</AppText>
+            <AppText variant="overline" color="accent" align="center">
+              {CERTIFICATE_TITLE}
+            </AppText>
             <AppText
               variant={fullName?.length > MAX_LARGE_NAME_LENGTH ? 'heading' : 'display'}
               color={fullName ? 'text' : 'textMuted'}
@@ -27,10 +29,16 @@ export function CertificatePreview({ fullName, dateText, idText }) {
             >
               {fullName ?? 'Your name'}
             </AppText>
-            <AppText variant="caption" color="textMuted" align="center" style={styles.statement}>{CERTIFICATE_STATEMENT}</AppText>
+            <AppText variant="caption" color="textMuted" align="center" style={styles.statement}>
+              {CERTIFICATE_STATEMENT}
+            </AppText>
             <Row isSpread canWrap style={[styles.fullWidth, styles.details]}>
-              <AppText variant="caption" color="textMuted">{dateText}</AppText>
-              <AppText variant="caption" color="textMuted">{idText}</AppText>
+              <AppText variant="caption" color="textMuted">
+                {dateText}
+              </AppText>
+              <AppText variant="caption" color="textMuted">
+                {idText}
+              </AppText>
             </Row>
           </View>
         </View>
@@ -42,8 +50,21 @@ export function CertificatePreview({ fullName, dateText, idText }) {
 const styles = StyleSheet.create({
   frame: { padding: SPACING.md },
   paper: { padding: 6, borderRadius: RADIUS.inner + 2, backgroundColor: FIXED_COLORS.paper },
-  rule: { alignItems: 'center', gap: SPACING.sm, padding: SPACING.md, paddingTop: SPACING.lg, borderRadius: RADIUS.inner - 3, borderWidth: 1, borderColor: FIXED_COLORS.gold },
+  rule: {
+    alignItems: 'center',
+    gap: SPACING.sm,
+    padding: SPACING.md,
+    paddingTop: SPACING.lg,
+    borderRadius: RADIUS.inner - 3,
+    borderWidth: 1,
+    borderColor: FIXED_COLORS.gold,
+  },
   fullWidth: { alignSelf: 'stretch' },
   statement: { maxWidth: 220 },
-  details: { marginTop: SPACING.sm, paddingTop: SPACING.sm, borderTopWidth: 1, borderTopColor: LIGHT_COLORS.border },
+  details: {
+    marginTop: SPACING.sm,
+    paddingTop: SPACING.sm,
+    borderTopWidth: 1,
+    borderTopColor: LIGHT_COLORS.border,
+  },
 });

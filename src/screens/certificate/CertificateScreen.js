@@ -11,6 +11,7 @@ export function CertificateScreen() {
   const storedCertificate = useModelData(certificateModel);
   const completedAt = getCompletionTime(MODULES, attempts);
 
-  if (!storedCertificate && !completedAt) return <LockedCertificate moduleSummaries={moduleSummaries} />;
+  if (!storedCertificate && !completedAt)
+    return <LockedCertificate moduleSummaries={moduleSummaries} />;
   return <EarnedCertificate storedCertificate={storedCertificate} completedAt={completedAt} />;
 }

@@ -12,7 +12,12 @@ import { SaveErrorNotice } from '../../components/SaveErrorNotice';
 import { Screen } from '../../components/screen/Screen';
 import { TextField } from '../../components/TextField';
 import { MODULES } from '../../curriculum/outline';
-import { createCertificateId, formatIssueDate, readFullName, toLocalTimestamp } from '../../domain/certificate/certificate';
+import {
+  createCertificateId,
+  formatIssueDate,
+  readFullName,
+  toLocalTimestamp,
+} from '../../domain/certificate/certificate';
 import { createSeededRandom } from '../../domain/random/seededRandom';
 import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
 import { CertificatePreview } from './CertificatePreview';
@@ -21,7 +26,12 @@ import { useCertificateExport } from './useCertificateExport';
 function createBlankCertificate(completedAt) {
   // Seeding with the completion time keeps the previewed ID the same until it is stored.
   const id = createCertificateId(createSeededRandom(Date.parse(completedAt)));
-  return { id, fullName: '', issuedAt: toLocalTimestamp(completedAt), pdfPath: `Demitasse-certificate-${id}.pdf` };
+  return {
+    id,
+    fullName: '',
+    issuedAt: toLocalTimestamp(completedAt),
+    pdfPath: `Demitasse-certificate-${id}.pdf`,
+  };
 }
 
 export function EarnedCertificate({ storedCertificate, completedAt }) {
@@ -29,7 +39,10 @@ export function EarnedCertificate({ storedCertificate, completedAt }) {
   const [certificate] = useState(() => storedCertificate ?? createBlankCertificate(completedAt));
   const [nameText, setNameText] = useState(certificate.fullName);
   const name = readFullName(nameText);
-  const { shareAction, printAction } = useCertificateExport({ ...certificate, fullName: name.value });
+  const { shareAction, printAction } = useCertificateExport({
+    ...certificate,
+    fullName: name.value,
+  });
   const isValid = name.value !== null;
   useUnsavedChangesGuard(isValid && name.value !== storedCertificate?.fullName);
 
@@ -37,8 +50,21 @@ export function EarnedCertificate({ storedCertificate, completedAt }) {
     <>
       <SaveErrorNotice action={shareAction.errorMessage ? shareAction : printAction} />
       <ButtonRow>
-        <Button label="Print" icon="print-outline" variant="secondary" disabled={!isValid || shareAction.isSaving} isLoading={printAction.isSaving} onPress={() => printAction.run()} />
-        <Button label="Share PDF" icon="share-outline" disabled={!isValid || printAction.isSaving} isLoading={shareAction.isSaving} onPress={() => shareAction.run()} />
+        <Button
+          label="Print"
+          icon="print-outline"
+          variant="secondary"
+          disabled={!isValid || shareAction.isSaving}
+          isLoading={printAction.isSaving}
+          onPress={() => printAction.run()}
+        />
+        <Button
+          label="Share PDF"
+          icon="share-outline"
+          disabled={!isValid || printAction.isSaving}
+          isLoading={shareAction.isSaving}
+          onPress={() => shareAction.run()}
+        />
       </ButtonRow>
     </>
   );
@@ -46,11 +72,21 @@ export function EarnedCertificate({ storedCertificate, completedAt }) {
   return (
     <Screen title="Certificate" footer={footer}>
       <View>
-        <AppText variant="overline" color="accent" align="center">{`${MODULES.length} of ${MODULES.length} modules passed`}</AppText>
-        <AppText variant="display" role="heading" align="center">You earned it</AppText>
+        <AppText
+          variant="overline"
+          color="accent"
+          align="center"
+        >{`${MODULES.length} of ${MODULES.length} modules passed`}</AppText>
+        <AppText variant="display" role="heading" align="center">
+          You earned it
+        </AppText>
       </View>
       <View>
-        <CertificatePreview fullName={name.value} dateText={formatIssueDate(certificate.issuedAt)} idText={`ID ${certificate.id}`} />
+        <CertificatePreview
+          fullName={name.value}
+          dateText={formatIssueDate(certificate.issuedAt)}
+          idText={`ID ${certificate.id}`}
+        />
         {!storedCertificate && <Confetti />}
       </View>
       <TextField
@@ -65,7 +101,12 @@ export function EarnedCertificate({ storedCertificate, completedAt }) {
         returnKeyType="done"
       />
       <ListCard>
-        <ListRow icon="school-outline" title="Request a proctored exam" subtitle="Assessed by a trainer" onPress={() => navigation.navigate('Exam')} />
+        <ListRow
+          icon="school-outline"
+          title="Request a proctored exam"
+          subtitle="Assessed by a trainer"
+          onPress={() => navigation.navigate('Exam')}
+        />
       </ListCard>
       <AppText variant="caption" color="textMuted" align="center">
         A certificate of completion, not an accredited qualification.

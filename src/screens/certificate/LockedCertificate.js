@@ -21,10 +21,26 @@ export function LockedCertificate({ moduleSummaries }) {
   const openModule = (module) => navigation.navigate('Module', { moduleId: module.id });
 
   return (
-    <Screen title="Certificate" footer={<Button label={`Go to ${remaining[0].module.title}`} onPress={() => openModule(remaining[0].module)} />}>
+    <Screen
+      title="Certificate"
+      footer={
+        <Button
+          label={`Go to ${remaining[0].module.title}`}
+          onPress={() => openModule(remaining[0].module)}
+        />
+      }
+    >
       <View>
-        <AppText variant="overline" color="accent" align="center">{`${passedCount} of ${moduleSummaries.length} modules passed`}</AppText>
-        <AppText variant="display" role="heading" align="center">{`${formatCount(remaining.length, 'check')} to go`}</AppText>
+        <AppText
+          variant="overline"
+          color="accent"
+          align="center"
+        >{`${passedCount} of ${moduleSummaries.length} modules passed`}</AppText>
+        <AppText
+          variant="display"
+          role="heading"
+          align="center"
+        >{`${formatCount(remaining.length, 'check')} to go`}</AppText>
       </View>
       <CertificatePreview dateText="Not earned yet" idText="Locked" />
       <SectionHeader title="Still to pass" />

@@ -6,12 +6,19 @@ import { useCollection } from '../../hooks/useCollection';
 import { useSaveAction } from '../../hooks/useSaveAction';
 import { certificateModel } from '../../storage/models/certificate';
 
-const SHARE_OPTIONS = { mimeType: 'application/pdf', UTI: 'com.adobe.pdf', dialogTitle: 'Share your certificate' };
+const SHARE_OPTIONS = {
+  mimeType: 'application/pdf',
+  UTI: 'com.adobe.pdf',
+  dialogTitle: 'Share your certificate',
+};
 
 const getErrorMessage = () => "We couldn't make your PDF. Free up some space and try again.";
 
 async function readFonts(pdf) {
-  const entries = Object.entries(TEXT_FONT_ASSETS).map(async ([family, asset]) => [family, await pdf.readAssetBase64(asset)]);
+  const entries = Object.entries(TEXT_FONT_ASSETS).map(async ([family, asset]) => [
+    family,
+    await pdf.readAssetBase64(asset),
+  ]);
   return Object.fromEntries(await Promise.all(entries));
 }
 
@@ -24,12 +31,22 @@ export function useCertificateExport(certificate) {
     // Storing comes first, so that a PDF never carries an ID that the app could forget.
     await collection.update(() => certificate);
     const moduleTitles = MODULES.map((module) => module.title);
-    const html = createCertificateHtml({ certificate, moduleTitles, fontsBase64: await readFonts(pdf) });
+    const html = createCertificateHtml({
+      certificate,
+      moduleTitles,
+      fontsBase64: await readFonts(pdf),
+    });
     return pdf.createFile({ html, pageSize: PAGE_SIZE, fileName: certificate.pdfPath });
   }
 
   return {
-    shareAction: useSaveAction(async () => share.shareFile(await createPdf(), SHARE_OPTIONS), getErrorMessage),
-    printAction: useSaveAction(async () => pdf.printLandscapeFile(await createPdf()), getErrorMessage),
+    shareAction: useSaveAction(
+      async () => share.shareFile(await createPdf(), SHARE_OPTIONS),
+      getErrorMessage
+    ),
+    printAction: useSaveAction(
+      async () => pdf.printLandscapeFile(await createPdf()),
+      getErrorMessage
+    ),
   };
 }

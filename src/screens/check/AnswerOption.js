@@ -21,14 +21,24 @@ export function AnswerOption({ letter, text, isSelected, verdict, ...props }) {
       style={[styles.option, isSelected && styles.selected, styles[verdict]]}
       {...props}
     >
-      {verdict ? <IconBadge {...BADGES_BY_VERDICT[verdict]} size={34} color="surface" /> : <LetterBadge text={letter} isFilled={isSelected} />}
+      {verdict ? (
+        <IconBadge {...BADGES_BY_VERDICT[verdict]} size={34} color="surface" />
+      ) : (
+        <LetterBadge text={letter} isFilled={isSelected} />
+      )}
       <AppText style={styles.text}>{text}</AppText>
     </Card>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  option: { minHeight: 64, flexDirection: 'row', alignItems: 'center', padding: SPACING.md, borderWidth: 1.5 },
+  option: {
+    minHeight: 64,
+    flexDirection: 'row',
+    alignItems: 'center',
+    padding: SPACING.md,
+    borderWidth: 1.5,
+  },
   selected: { borderColor: colors.primary },
   right: { borderColor: colors.success, backgroundColor: colors.successMuted },
   wrong: { borderColor: colors.danger, backgroundColor: colors.dangerMuted },

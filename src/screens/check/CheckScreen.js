@@ -33,7 +33,12 @@ function CheckPages({ moduleId, navigation }) {
     <>
       <SaveErrorNotice action={submitAction} />
       <ButtonRow>
-        <Button label="Back" variant="secondary" disabled={pageIndex === 0} onPress={() => goToPage(pageIndex - 1)} />
+        <Button
+          label="Back"
+          variant="secondary"
+          disabled={pageIndex === 0}
+          onPress={() => goToPage(pageIndex - 1)}
+        />
         <Button
           label={isLastPage ? 'Submit' : 'Next'}
           disabled={answer === null}
@@ -55,7 +60,9 @@ function CheckPages({ moduleId, navigation }) {
       onAnswer={(optionIndex) => setDraft(answerQuestion(draft, optionIndex))}
       footer={footer}
     >
-      {!isDraftStored && <Notice message="We couldn't save your place. If you leave now, this check starts over." />}
+      {!isDraftStored && (
+        <Notice message="We couldn't save your place. If you leave now, this check starts over." />
+      )}
     </QuestionPage>
   );
 }
@@ -64,7 +71,8 @@ export function CheckScreen({ navigation, params: { moduleId } }) {
   const { moduleSummaries } = useCourseProgress();
   const summary = moduleSummaries.find(({ module }) => module.id === moduleId);
   if (!summary) return <NotFoundScreen />;
-  if (summary.unopenedCount === 0) return <CheckPages moduleId={moduleId} navigation={navigation} />;
+  if (summary.unopenedCount === 0)
+    return <CheckPages moduleId={moduleId} navigation={navigation} />;
 
   return (
     <MessageScreen

@@ -14,8 +14,15 @@ export function LessonLink({ lessonId }) {
   const label = `Lesson: ${getLesson(lessonId).title}`;
 
   return (
-    <Touchable role="link" aria-label={label} onPress={() => navigation.navigate('Lesson', { lessonId })} style={styles.link}>
-      <AppText variant="smallStrong" color="accent" style={styles.label}>{label}</AppText>
+    <Touchable
+      role="link"
+      aria-label={label}
+      onPress={() => navigation.navigate('Lesson', { lessonId })}
+      style={styles.link}
+    >
+      <AppText variant="smallStrong" color="accent" style={styles.label}>
+        {label}
+      </AppText>
       <Icon name="arrow-forward" size={18} color="accent" />
     </Touchable>
   );

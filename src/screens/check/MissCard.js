@@ -10,7 +10,9 @@ function AnswerLine({ label, text, icon, color, variant }) {
   return (
     <Row accessible role="group" aria-label={`${label}: ${text}`} style={styles.line}>
       <Icon name={icon} color={color} />
-      <AppText variant={variant} color={color} style={styles.text}>{text}</AppText>
+      <AppText variant={variant} color={color} style={styles.text}>
+        {text}
+      </AppText>
     </Row>
   );
 }
@@ -19,9 +21,23 @@ export function MissCard({ question, answer }) {
   return (
     <Card>
       <AppText variant="bodyStrong">{question.prompt}</AppText>
-      <AnswerLine label="Your answer" text={question.options[answer]} icon="close-circle" color="danger" variant="small" />
-      <AnswerLine label="Right answer" text={question.options[question.correctIndex]} icon="checkmark-circle" color="success" variant="smallStrong" />
-      <AppText variant="small" color="textMuted">{question.explanation}</AppText>
+      <AnswerLine
+        label="Your answer"
+        text={question.options[answer]}
+        icon="close-circle"
+        color="danger"
+        variant="small"
+      />
+      <AnswerLine
+        label="Right answer"
+        text={question.options[question.correctIndex]}
+        icon="checkmark-circle"
+        color="success"
+        variant="smallStrong"
+      />
+      <AppText variant="small" color="textMuted">
+        {question.explanation}
+      </AppText>
       <LessonLink lessonId={question.lessonId} />
     </Card>
   );

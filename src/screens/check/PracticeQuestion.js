@@ -39,21 +39,46 @@ export function PracticeQuestion({ title, item, pageIndex, pageCount, onNext }) 
     setAnswer(optionIndex);
     saveAction.run(wasCorrect);
     haptics.playNotification(wasCorrect ? 'success' : 'warning');
-    AccessibilityInfo.announceForAccessibility(`${getVerdictText(item, wasCorrect)} ${question.explanation}`);
+    AccessibilityInfo.announceForAccessibility(
+      `${getVerdictText(item, wasCorrect)} ${question.explanation}`
+    );
   }
 
   const footer = (
     <>
-      {saveAction.errorMessage ? <Notice tone="danger" message={saveAction.errorMessage} actionLabel="Try again" onAction={saveAction.retry} /> : null}
-      <Button label={pageIndex === pageCount - 1 ? 'Finish' : 'Next'} disabled={!isAnswered} onPress={() => onNext(isCorrect)} />
+      {saveAction.errorMessage ? (
+        <Notice
+          tone="danger"
+          message={saveAction.errorMessage}
+          actionLabel="Try again"
+          onAction={saveAction.retry}
+        />
+      ) : null}
+      <Button
+        label={pageIndex === pageCount - 1 ? 'Finish' : 'Next'}
+        disabled={!isAnswered}
+        onPress={() => onNext(isCorrect)}
+      />
     </>
   );
 
   return (
-    <QuestionPage title={title} pageIndex={pageIndex} pageCount={pageCount} question={question} optionOrder={optionOrder} answer={answer} isRevealed={isAnswered} onAnswer={handleAnswer} footer={footer}>
+    <QuestionPage
+      title={title}
+      pageIndex={pageIndex}
+      pageCount={pageCount}
+      question={question}
+      optionOrder={optionOrder}
+      answer={answer}
+      isRevealed={isAnswered}
+      onAnswer={handleAnswer}
+      footer={footer}
+    >
       {isAnswered && (
         <Card>
-          <AppText variant="bodyStrong" color={isCorrect ? 'success' : 'danger'}>{getVerdictText(item, isCorrect)}</AppText>
+          <AppText variant="bodyStrong" color={isCorrect ? 'success' : 'danger'}>
+            {getVerdictText(item, isCorrect)}
+          </AppText>
           <AppText variant="small">{question.explanation}</AppText>
           <LessonLink lessonId={question.lessonId} />
         </Card>
@@ -61,4 +86,3 @@ export function PracticeQuestion({ title, item, pageIndex, pageCount, onNext }) 
     </QuestionPage>
   );
 }
-

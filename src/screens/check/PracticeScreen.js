@@ -27,13 +27,28 @@ export function PracticeScreen({ navigation }) {
     );
   }
 
-  const scoreText = items.length > 0 ? `${results.filter(Boolean).length} of ${items.length} right. ` : '';
+  const scoreText =
+    items.length > 0 ? `${results.filter(Boolean).length} of ${items.length} right. ` : '';
   if (dueItems.length > 0) {
     return (
-      <MessageScreen barTitle={TITLE} icon="repeat" title="Round done" message={`${scoreText}${dueItems.length} still to practice today.`} actionLabel="Keep going" onAction={() => setRound(createRound(dueItems))} />
+      <MessageScreen
+        barTitle={TITLE}
+        icon="repeat"
+        title="Round done"
+        message={`${scoreText}${dueItems.length} still to practice today.`}
+        actionLabel="Keep going"
+        onAction={() => setRound(createRound(dueItems))}
+      />
     );
   }
   return (
-    <MessageScreen barTitle={TITLE} icon="checkmark" title="All caught up" message={`${scoreText}Questions you miss in a check come back here until they stick.`} actionLabel="Back to Learn" onAction={() => navigation.goBack()} />
+    <MessageScreen
+      barTitle={TITLE}
+      icon="checkmark"
+      title="All caught up"
+      message={`${scoreText}Questions you miss in a check come back here until they stick.`}
+      actionLabel="Back to Learn"
+      onAction={() => navigation.goBack()}
+    />
   );
 }

@@ -16,7 +16,18 @@ function getVerdict(question, optionIndex, answer) {
 }
 
 /** One question with its options. `answer` and `optionOrder` hold authored indexes. */
-export function QuestionPage({ title, pageIndex, pageCount, question, optionOrder, answer, isRevealed = false, onAnswer, footer, children }) {
+export function QuestionPage({
+  title,
+  pageIndex,
+  pageCount,
+  question,
+  optionOrder,
+  answer,
+  isRevealed = false,
+  onAnswer,
+  footer,
+  children,
+}) {
   const styles = useStyles();
   const scrollRef = useRef(null);
 
@@ -39,8 +50,14 @@ export function QuestionPage({ title, pageIndex, pageCount, question, optionOrde
           <View key={index} style={[styles.segment, index <= pageIndex && styles.reachedSegment]} />
         ))}
       </Row>
-      <AppText variant="overline" color="accent" style={styles.overline}>{`Question ${pageIndex + 1} of ${pageCount}`}</AppText>
-      <AppText variant="title" role="heading" style={styles.prompt}>{question.prompt}</AppText>
+      <AppText
+        variant="overline"
+        color="accent"
+        style={styles.overline}
+      >{`Question ${pageIndex + 1} of ${pageCount}`}</AppText>
+      <AppText variant="title" role="heading" style={styles.prompt}>
+        {question.prompt}
+      </AppText>
       <View role="radiogroup" aria-label="Answers" style={styles.options}>
         {optionOrder.map((optionIndex, displayIndex) => (
           <AnswerOption

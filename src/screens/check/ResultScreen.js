@@ -13,11 +13,19 @@ import { MissCard } from './MissCard';
 function describeResult(attempt, { moduleSummaries, passedCount, isComplete }) {
   if (attempt.passed) {
     const progressText = `${passedCount} of ${moduleSummaries.length} on the way to your certificate`;
-    return { title: 'Module passed', message: isComplete ? 'Every module passed. Your certificate is ready.' : progressText };
+    return {
+      title: 'Module passed',
+      message: isComplete ? 'Every module passed. Your certificate is ready.' : progressText,
+    };
   }
-  const hasEarlierPass = moduleSummaries.some(({ module, isPassed }) => module.id === attempt.moduleId && isPassed);
+  const hasEarlierPass = moduleSummaries.some(
+    ({ module, isPassed }) => module.id === attempt.moduleId && isPassed
+  );
   if (hasEarlierPass) return { title: 'Not this time', message: 'Your earlier pass still counts.' };
-  return { title: 'Not passed yet', message: `${PASS_SCORE}% passes. Retake it as often as you like.` };
+  return {
+    title: 'Not passed yet',
+    message: `${PASS_SCORE}% passes. Retake it as often as you like.`,
+  };
 }
 
 function NextStepButton({ moduleSummaries, navigation }) {
@@ -28,8 +36,14 @@ function NextStepButton({ moduleSummaries, navigation }) {
     navigation.navigate(...destination);
   }
 
-  if (!nextModule) return <Button label="Get your certificate" onPress={() => openFromLearn('Certificate')} />;
-  return <Button label="Next module" onPress={() => openFromLearn('Module', { moduleId: nextModule.id })} />;
+  if (!nextModule)
+    return <Button label="Get your certificate" onPress={() => openFromLearn('Certificate')} />;
+  return (
+    <Button
+      label="Next module"
+      onPress={() => openFromLearn('Module', { moduleId: nextModule.id })}
+    />
+  );
 }
 
 export function ResultScreen({ navigation, params }) {
@@ -43,14 +57,26 @@ export function ResultScreen({ navigation, params }) {
 
   const footer = (
     <ButtonRow>
-      <Button label="Retake" variant={attempt.passed ? 'secondary' : 'primary'} onPress={() => navigation.replace('Check', { moduleId: attempt.moduleId })} />
-      {attempt.passed && <NextStepButton moduleSummaries={progress.moduleSummaries} navigation={navigation} />}
+      <Button
+        label="Retake"
+        variant={attempt.passed ? 'secondary' : 'primary'}
+        onPress={() => navigation.replace('Check', { moduleId: attempt.moduleId })}
+      />
+      {attempt.passed && (
+        <NextStepButton moduleSummaries={progress.moduleSummaries} navigation={navigation} />
+      )}
     </ButtonRow>
   );
 
   return (
     <Screen title="Your result" backIcon="close" footer={footer}>
-      <ScoreCard score={attempt.score} suffix="%" detail={`${correctCount} of ${questionCount}`} isSuccess={attempt.passed} {...describeResult(attempt, progress)} />
+      <ScoreCard
+        score={attempt.score}
+        suffix="%"
+        detail={`${correctCount} of ${questionCount}`}
+        isSuccess={attempt.passed}
+        {...describeResult(attempt, progress)}
+      />
       {misses.length === 0 ? (
         <Notice tone="success" message="Every answer right. Nothing to look at again." />
       ) : (

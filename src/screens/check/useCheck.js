@@ -1,7 +1,13 @@
 import { useEffect, useState } from 'react';
 
 import { getModuleQuestions, getQuestion } from '../../curriculum/questions';
-import { addAttempt, canResumeDraft, createDraft, getMisses, gradeDraft } from '../../domain/learning/check';
+import {
+  addAttempt,
+  canResumeDraft,
+  createDraft,
+  getMisses,
+  gradeDraft,
+} from '../../domain/learning/check';
 import { scheduleMisses } from '../../domain/learning/practice';
 import { useCollection } from '../../hooks/useCollection';
 import { createId } from '../../storage/createId';
@@ -15,7 +21,13 @@ function openDraft(moduleId, drafts, attempts) {
   const questions = getModuleQuestions(moduleId);
   const storedDraft = drafts.find((draft) => draft.moduleId === moduleId);
   if (storedDraft && canResumeDraft(storedDraft, questions, attempts)) return storedDraft;
-  return createDraft({ id: createId(), moduleId, questions, attempts, getRandomNumber: Math.random });
+  return createDraft({
+    id: createId(),
+    moduleId,
+    questions,
+    attempts,
+    getRandomNumber: Math.random,
+  });
 }
 
 /** Resumes or starts the check of `moduleId`, and stores its draft after every change. */
@@ -23,7 +35,9 @@ export function useCheck(moduleId) {
   const drafts = useCollection(checkDraftModel);
   const attempts = useCollection(checkAttemptModel);
   const practiceItems = useCollection(practiceItemModel);
-  const [draft, setDraft] = useState(() => openDraft(moduleId, drafts.getData(), attempts.getData()));
+  const [draft, setDraft] = useState(() =>
+    openDraft(moduleId, drafts.getData(), attempts.getData())
+  );
   const [isDraftStored, setIsDraftStored] = useState(true);
 
   useEffect(() => {
@@ -39,7 +53,9 @@ export function useCheck(moduleId) {
     const nowMs = Date.now();
     const attempt = gradeDraft(draft, getQuestion, nowMs);
     const missedIds = getMisses(attempt, getQuestion).map(({ question }) => question.id);
-    await practiceItems.update((items) => scheduleMisses(items, missedIds, nowMs)).catch(ignoreError);
+    await practiceItems
+      .update((items) => scheduleMisses(items, missedIds, nowMs))
+      .catch(ignoreError);
     await attempts.update((records) => addAttempt(records, attempt));
     await drafts.deleteRecord(moduleId).catch(ignoreError);
     return attempt;

@@ -26,7 +26,12 @@ export function CreditsScreen() {
       <SectionHeader title="Photographs" detail="Resized and cropped" />
       <ListCard>
         {PHOTOS.map((photo) => (
-          <ListRow key={photo.id} leading={<Photo photoId={photo.id} style={styles.thumbnail} />} title={photo.description} subtitle={describePhotoLicense(photo)} />
+          <ListRow
+            key={photo.id}
+            leading={<Photo photoId={photo.id} style={styles.thumbnail} />}
+            title={photo.description}
+            subtitle={describePhotoLicense(photo)}
+          />
         ))}
       </ListCard>
       <SectionHeader title="Fonts, icons and map" />
@@ -38,12 +43,23 @@ export function CreditsScreen() {
       <SectionHeader title="Licenses" />
       <ListCard>
         {LICENSE_LINKS.map(({ title, url }) => (
-          <ListRow key={url} role="link" title={title} subtitle={url} trailing={<Icon name="open-outline" color="accent" />} onPress={() => openUrl(url)} />
+          <ListRow
+            key={url}
+            role="link"
+            title={title}
+            subtitle={url}
+            trailing={<Icon name="open-outline" color="accent" />}
+            onPress={() => openUrl(url)}
+          />
         ))}
       </ListCard>
       <Card>
-        <AppText variant="bodyStrong" role="heading">MIT License</AppText>
-        <AppText variant="caption" color="textMuted">{MIT_LICENSE_TEXT}</AppText>
+        <AppText variant="bodyStrong" role="heading">
+          MIT License
+        </AppText>
+        <AppText variant="caption" color="textMuted">
+          {MIT_LICENSE_TEXT}
+        </AppText>
       </Card>
     </Screen>
   );

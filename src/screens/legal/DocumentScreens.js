@@ -16,9 +16,13 @@ function DocumentScreen({ title, headline, sections }) {
         <Card key={section.title}>
           <Row gap={SPACING.md}>
             <IconBadge name={section.icon} size={36} />
-            <AppText variant="heading" role="heading" style={styles.title}>{section.title}</AppText>
+            <AppText variant="heading" role="heading" style={styles.title}>
+              {section.title}
+            </AppText>
           </Row>
-          <AppText color="textMuted" selectable>{section.text}</AppText>
+          <AppText color="textMuted" selectable>
+            {section.text}
+          </AppText>
         </Card>
       ))}
     </Screen>
