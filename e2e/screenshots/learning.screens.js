@@ -42,7 +42,10 @@ defineScreens([
   {
     name: 'lesson-references-offline',
     path: '/lessons/coffee-plant?tier=references',
-    prepare: (page) => page.context().setOffline(true),
+    async prepare(page) {
+      await page.waitForLoadState('networkidle');
+      await page.context().setOffline(true);
+    },
   },
   { name: 'check-locked', path: '/learn/coffee-origins/check' },
   { name: 'check-question', ...CHECK, prepare: (page) => answerQuestion(page, true) },

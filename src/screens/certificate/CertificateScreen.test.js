@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
+import { Asset } from 'expo-asset';
 import { File, Paths } from 'expo-file-system';
 import * as Print from 'expo-print';
 import * as Sharing from 'expo-sharing';
-import { Asset } from 'expo-asset';
 
 import { createCourseSamples } from '../../../dev/samples/course';
 import { press, renderApp, typeText } from '../../../test/renderApp';
@@ -11,9 +11,8 @@ import { failWrites, readStoredData } from '../../../test/storage';
 beforeEach(() => {
   const fontFile = new File(Paths.cache, 'font.ttf');
   fontFile.write('font');
-  jest
-    .spyOn(Asset, 'fromModule')
-    .mockReturnValue({ downloadAsync: async () => ({ localUri: fontFile.uri }) });
+  const asset = { downloaded: true, localUri: fontFile.uri, downloadAsync: async () => asset };
+  jest.spyOn(Asset, 'fromModule').mockReturnValue(asset);
 });
 
 function renderCertificate({ passedCount = 8, billing } = {}) {

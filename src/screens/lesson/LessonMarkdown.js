@@ -8,6 +8,9 @@ import { createThemedStyles } from '../../context/theme';
 
 const markdownParser = MarkdownIt({ typographer: true });
 
+// A line never breaks between a number and its unit.
+const UNIT_SPACE_PATTERN = /(?<=\d) (?=°|(?:k?g|mg|ml|[cm]?m|s|oz|lb|ft|bar|ppm)\b)/g;
+
 const RULES = {
   heading2: (node, children, parents, styles) => (
     <View key={node.key} style={styles.subheading}>
@@ -22,7 +25,7 @@ export const LessonMarkdown = memo(function LessonMarkdown({ text }) {
   const styles = useStyles();
   return (
     <Markdown markdownit={markdownParser} rules={RULES} style={styles}>
-      {text}
+      {text.replace(UNIT_SPACE_PATTERN, '\u00a0')}
     </Markdown>
   );
 });
