@@ -1,3 +1,5 @@
+import { ROUND_DURATION_MS } from './tickets';
+
 /** Returns the tickets that have arrived and are not served, oldest first. */
 export function getQueuedTickets(round) {
   return round.tickets.filter(
@@ -14,4 +16,8 @@ export function getActiveTicket(round) {
 
 export function getServedTickets(round) {
   return round.tickets.filter((ticket) => ticket.servedAtMs !== null);
+}
+
+export function getRemainingSeconds(round) {
+  return Math.ceil((ROUND_DURATION_MS - round.elapsedMs) / 1000);
 }

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import { createSeededRandom } from '../random/seededRandom';
-import { STEP_LABELS } from './menu';
+import { STEPS } from './menu';
 import { getActiveTicket, getQueuedTickets, getServedTickets } from './queue';
 import { createRound, reduceRound } from './round';
 import { getErrors, scoreRound, summarizeRound } from './score';
@@ -173,7 +173,7 @@ describe('for any sequence of events', () => {
     ),
     delayMs: fc.integer({ min: -2000, max: 12000 }),
     ticketNumber: fc.integer({ min: 1, max: 6 }),
-    stepId: fc.constantFrom(...Object.keys(STEP_LABELS)),
+    stepId: fc.constantFrom(...Object.keys(STEPS)),
     toIndex: fc.integer({ min: 0, max: 6 }),
   });
   const eventsArbitrary = fc.array(eventArbitrary, { maxLength: 80, size: 'max' });

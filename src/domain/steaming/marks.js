@@ -1,6 +1,7 @@
 import {
   getSteamDurationMs,
   MAX_TEMPERATURE_C,
+  MS_PER_DEGREE,
   STRETCH_LIMIT_C,
   TARGET_TEMPERATURE_C,
 } from './milk';
@@ -27,6 +28,10 @@ export const MARK_IDS = Object.keys(MARKS);
 const STEAM_CUE_MS = 7000;
 const PURGE_LEAD_MS = 3000;
 const STEAM_ON_TIMEOUT_MS = 8000;
+const WIPE_TIMEOUT_MS = MARKS.wipe.noCredit * 1000;
+
+export const MAX_RUN_DURATION_MS =
+  STEAM_CUE_MS + STEAM_ON_TIMEOUT_MS + getSteamDurationMs(MAX_TEMPERATURE_C) + WIPE_TIMEOUT_MS;
 
 /**
  * Returns when the steam starts and stops. `markTimesMs` maps a mark id to its elapsed time, or to
@@ -61,6 +66,17 @@ export function getDeadlinesMs(run) {
     steamOn: STEAM_CUE_MS + STEAM_ON_TIMEOUT_MS,
     roll: startMs + getSteamDurationMs(STRETCH_LIMIT_C),
     steamOff: startMs + getSteamDurationMs(MAX_TEMPERATURE_C),
-    wipe: stopMs + MARKS.wipe.noCredit * 1000,
+    wipe: stopMs + WIPE_TIMEOUT_MS,
   };
+}
+
+/** Returns the `{ startMs, endMs }` in which each mark earns full credit. */
+export function getFullCreditWindowsMs(run) {
+  const entries = Object.entries(getTargetTimesMs(run)).map(([markId, targetMs]) => {
+    const { unit, fullCredit } = MARKS[markId];
+    const toleranceMs = fullCredit * (unit === 's' ? 1000 : MS_PER_DEGREE);
+    const startMs = markId === 'wipe' ? targetMs : targetMs - toleranceMs;
+    return [markId, { startMs, endMs: targetMs + toleranceMs }];
+  });
+  return Object.fromEntries(entries);
 }

@@ -8,11 +8,10 @@ export const COLD_LIMIT_C = 50;
 export const SCALDING_LIMIT_C = 70;
 export const STRETCH_LIMIT_C = 40;
 
-const MS_PER_DEGREE = 400;
+export const MS_PER_DEGREE = 400;
 
 /** Returns the temperature of the simulated milk after `steamDurationMs` of steam. */
 export function getTemperatureC(steamDurationMs) {
-  'worklet';
   const temperatureC = START_TEMPERATURE_C + steamDurationMs / MS_PER_DEGREE;
   return clamp(temperatureC, START_TEMPERATURE_C, MAX_TEMPERATURE_C);
 }

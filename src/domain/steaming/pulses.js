@@ -2,7 +2,7 @@ import { getDeadlinesMs, getSteamInterval, getTargetTimesMs } from './marks';
 import { getPendingMarkId } from './run';
 
 const SLOW_INTERVAL_MS = 1000;
-const FAST_INTERVAL_MS = 500;
+export const STRETCH_INTERVAL_MS = 500;
 
 function createPulses({ originMs, afterMs, untilMs, intervalMs, strength }) {
   const pulses = [];
@@ -36,7 +36,7 @@ export function getPulses(run) {
         originMs: startMs,
         afterMs: startMs,
         untilMs: deadlinesMs.roll,
-        intervalMs: FAST_INTERVAL_MS,
+        intervalMs: STRETCH_INTERVAL_MS,
         strength: 'light',
       });
     case 'steamOff':

@@ -38,20 +38,18 @@ function recordMark(run) {
   return setMarkTimes(run, { [getPendingMarkId(run.markTimesMs)]: run.elapsedMs });
 }
 
-/** Applies `event`, which is `{ type: 'tick' | 'mark' | 'background', nowMs }`. */
+/** Advances the run to `event.nowMs`, then applies `event.type` if it is `mark` or `background`. */
 export function reduceRun(previousRun, event) {
   if (previousRun.status !== 'running') return previousRun;
   const run = advanceRun(previousRun, event.nowMs);
   if (run.status !== 'running') return run;
 
   switch (event.type) {
-    case 'tick':
-      return run;
     case 'mark':
       return recordMark(run);
     case 'background':
       return { ...run, status: 'discarded' };
     default:
-      throw new Error(`Unknown steaming event type: ${event.type}`);
+      return run;
   }
 }

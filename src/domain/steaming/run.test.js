@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 
 import { getAdvice } from './feedback';
+import { getJugState } from './jugState';
 import { STEAMING_DRINKS } from './marks';
 import { getTemperatureBand } from './milk';
 import { getPulses } from './pulses';
@@ -66,6 +67,17 @@ test.each([
   [70, 'scalded'],
 ])('puts %i °C in the %s band', (temperatureC, expectedBandId) => {
   expect(getTemperatureBand(temperatureC).id).toBe(expectedBandId);
+});
+
+describe('getJugState', () => {
+  test.each([
+    ['before the steam', [4000], 9000, { temperatureC: 5, stretchMs: 0 }],
+    ['while stretching', [4000, 7000], 11000, { temperatureC: 15, stretchMs: 4000 }],
+    ['while rolling', [4000, 7000, 12000], 29000, { temperatureC: 60, stretchMs: 5000 }],
+    ['after the steam', [4000, 7000, 12000, 29000], 33000, { temperatureC: 60, stretchMs: 5000 }],
+  ])('describes the milk %s', (_, pressTimesMs, nowMs, expectedState) => {
+    expect(getJugState(advanceTo(createMarkedRun(pressTimesMs), nowMs))).toEqual(expectedState);
+  });
 });
 
 describe('getPulses', () => {

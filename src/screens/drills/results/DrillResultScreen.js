@@ -1,0 +1,17 @@
+import { NotFoundScreen } from '../../../components/screen/NotFoundScreen';
+import { Screen } from '../../../components/screen/Screen';
+import { formatDateTime } from '../../../domain/dates/formatDate';
+import { useModelData } from '../../../hooks/useCollection';
+import { drillResultModel } from '../../../storage/models/drillResult';
+import { DrillReport } from './DrillReport';
+
+export function DrillResultScreen({ params }) {
+  const result = useModelData(drillResultModel).find(({ id }) => id === params.resultId);
+  if (!result) return <NotFoundScreen />;
+
+  return (
+    <Screen title={formatDateTime(result.at)}>
+      <DrillReport result={result} />
+    </Screen>
+  );
+}
