@@ -18,12 +18,7 @@ function OptionPicker({ label, options, value, onChange, ...props }) {
       {...props}
     >
       {options.map((option) => (
-        <Picker.Item
-          key={option.value}
-          value={option.value}
-          label={option.label}
-          fontFamily={FONTS.semibold}
-        />
+        <Picker.Item key={option.value} value={option.value} label={option.label} />
       ))}
     </Picker>
   );
@@ -107,7 +102,8 @@ const useStyles = createThemedStyles((colors) => ({
   dialogLabel: { marginTop: 10, marginHorizontal: SPACING.lg, marginBottom: -SPACING.sm },
   dialogPicker: {
     minHeight: TOUCH_TARGET_SIZE,
-    marginHorizontal: SPACING.md,
+    marginRight: SPACING.md,
+    paddingLeft: SPACING.md,
     borderWidth: 0,
     backgroundColor: 'transparent',
     fontFamily: FONTS.semibold,

@@ -3,7 +3,7 @@ import { useState } from 'react';
 
 import { useDialogs } from '../context/dialogs';
 import { createId } from '../storage/createId';
-import { useCollection } from './useCollection';
+import { useCollection, useModelData } from './useCollection';
 import { useSaveAction } from './useSaveAction';
 import { useToolInputs } from './useToolInputs';
 import { useUnsavedChangesGuard } from './useUnsavedChangesGuard';
@@ -30,14 +30,17 @@ export function useRecordForm({
   const navigation = useNavigation();
   const { showToast } = useDialogs();
   const collection = useCollection(model);
+  const records = useModelData(model);
   const [draftInputs, setDraftInputs, resetDraft] = useToolInputs(draft.toolId, draft);
   const [recordInputs, setRecordInputs] = useState(() => (record ? createInputs(record) : null));
-  const [savedInputs, setSavedInputs] = useState(recordInputs);
+  const [lastSave, setLastSave] = useState({ id: record?.id, inputs: recordInputs });
 
   const [inputs, setInputs] = record
     ? [recordInputs, setRecordInputs]
     : [draftInputs, setDraftInputs];
-  const isSaved = areInputsEqual(inputs, savedInputs);
+  // The saved record can be deleted from its list while this form stays open beneath it.
+  const isSaved =
+    areInputsEqual(inputs, lastSave.inputs) && records.some(({ id }) => id === lastSave.id);
   const isSingleUseDraft = !record && Boolean(draft.isSingleUse);
   const wouldLoseChanges = record
     ? !isSaved
@@ -48,8 +51,9 @@ export function useRecordForm({
   );
 
   const saveAction = useSaveAction(async (fields) => {
-    await collection.saveRecord({ id: record?.id ?? createId(), ...fields });
-    setSavedInputs(isSingleUseDraft ? draft.defaultInputs : inputs);
+    const nextRecord = { id: record?.id ?? createId(), ...fields };
+    await collection.saveRecord(nextRecord);
+    setLastSave({ id: nextRecord.id, inputs: isSingleUseDraft ? draft.defaultInputs : inputs });
     if (isSingleUseDraft) resetDraft();
     if (!shouldCloseOnSave) return;
     showToast('Saved');

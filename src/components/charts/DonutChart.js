@@ -2,14 +2,15 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 
 import { useTheme } from '../../context/theme';
+import { Label } from '../../diagrams/svg/Label';
 
 const SEGMENT_GAP = 2.5;
 
 /**
- * A decorative ring around `children`. `segments` (`[{ fraction, color }]`) run clockwise from the
+ * A decorative ring around `label` or `children`. `segments` (`[{ fraction, color }]`) run clockwise from the
  * top, and their fractions total at most 1.
  */
-export function DonutChart({ segments, size, children }) {
+export function DonutChart({ segments, size, label, children }) {
   const { colors } = useTheme();
   const strokeWidth = size * 0.14;
   const center = size / 2;
@@ -37,8 +38,13 @@ export function DonutChart({ segments, size, children }) {
   return (
     <View aria-hidden>
       <Svg width={size} height={size}>
-        <Circle {...ring} stroke={colors.border} />
+        <Circle {...ring} stroke={colors.text} strokeOpacity={0.1} />
         {segments.map(renderSegment)}
+        {label ? (
+          <Label x={center} y={center} color="text" size={14} isStrong>
+            {label}
+          </Label>
+        ) : null}
       </Svg>
       <View style={styles.center}>{children}</View>
     </View>

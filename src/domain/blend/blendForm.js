@@ -91,14 +91,30 @@ function describeRemainder(remainderPct) {
   return `Shares must total 100%: ${difference} ${remainderPct > 0 ? 'left to add' : 'too much'}.`;
 }
 
-function getBlockingMessage({ beans, ...otherFields }, remainderPct) {
-  const allFields = [...beans.flatMap(Object.values), ...Object.values(otherFields)];
-  if (allFields.some((field) => field.errorMessage && !field.isEmpty))
-    return 'Fix the fields marked in red.';
+/** Returns every field in display order, with the `subject` that a message calls it by. */
+function listFields({ name, beans, dose, margin, extras }) {
+  const beanFields = beans.flatMap((bean, index) => {
+    const beanLabel = getBeanLabel(bean.name.value, index);
+    return ['name', 'cost', 'share'].map((id) => ({
+      ...bean[id],
+      subject: `${id} of ${beanLabel}`,
+    }));
+  });
+  return [
+    { ...name, subject: 'blend name' },
+    ...beanFields,
+    { ...dose, subject: 'dose' },
+    { ...margin, subject: 'margin' },
+    { ...extras, subject: 'cost of extras' },
+  ];
+}
+
+function getBlockingMessage(fields, remainderPct) {
+  const failedFields = listFields(fields).filter((field) => field.errorMessage);
+  const invalidField = failedFields.find((field) => !field.isEmpty);
+  if (invalidField) return `Check the ${invalidField.subject}.`;
   if (!isShareRemainderAllowed(remainderPct)) return describeRemainder(remainderPct);
-  const emptyFieldId = ['cost', 'share'].find((id) => beans.some((bean) => bean[id].isEmpty));
-  if (emptyFieldId) return `Enter a ${emptyFieldId} for each bean.`;
-  return allFields.some((field) => field.isEmpty) ? 'Enter a dose and a margin.' : null;
+  return failedFields.length > 0 ? `Enter the ${failedFields[0].subject}.` : null;
 }
 
 /**

@@ -61,9 +61,7 @@ export function BeanFields({ form, index }) {
           value={share}
           errorMessage={fields.share.isEmpty ? null : fields.share.errorMessage}
           onChangeText={(text) => form.updateBean(key, { share: text })}
-          onStep={(direction) =>
-            form.updateBean(key, { share: form.getSteppedText(fields.share, direction, 'share') })
-          }
+          onStep={(direction) => form.stepShare({ key, share }, direction)}
           style={[styles.number, { flexBasis: SHARE_MIN_WIDTH * fontScale }]}
         />
       </Row>

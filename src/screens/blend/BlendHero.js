@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { HeroCard } from '../../components/HeroCard';
 import { Row } from '../../components/Row';
+import { MATERIALS } from '../../constants/materials';
 import { DARK_COLORS, RADIUS, SPACING } from '../../constants/theme';
 import { calculateBlendCosting } from '../../domain/blend/blendCost';
 import { formatMoney } from '../../domain/blend/money';
@@ -11,8 +12,8 @@ import { ColorDot } from './ColorDot';
 import { ShareRing } from './ShareRing';
 
 const PRICE_PARTS = [
-  { key: 'costPerShotMinor', label: 'Cost per shot', color: DARK_COLORS.accent },
-  { key: 'extrasMinor', label: 'Extras', color: DARK_COLORS.text },
+  { key: 'costPerShotMinor', label: 'Cost per shot', color: DARK_COLORS.text },
+  { key: 'extrasMinor', label: 'Extras', color: MATERIALS.steelDark },
   { key: 'profitMinor', label: 'You keep', color: DARK_COLORS.success },
 ];
 
@@ -48,16 +49,11 @@ export function BlendHero({ blend, sharePcts, remainderPct }) {
             a drink, before tax
           </AppText>
         </View>
-        <ShareRing sharePcts={sharePcts} size={96}>
-          <AppText
-            variant="smallStrong"
-            numberOfLines={1}
-            adjustsFontSizeToFit
-            style={styles.shareTotal}
-          >
-            {`${formatDecimal(100 - remainderPct, 2)}%`}
-          </AppText>
-        </ShareRing>
+        <ShareRing
+          sharePcts={sharePcts}
+          size={96}
+          label={`${formatDecimal(100 - remainderPct, 2)}%`}
+        />
       </Row>
       <View style={[styles.bar, barParts.length === 0 && styles.emptyBar]}>
         {barParts.map(({ key, color }) => (
@@ -79,7 +75,6 @@ export function BlendHero({ blend, sharePcts, remainderPct }) {
 
 const styles = StyleSheet.create({
   price: { flexShrink: 1 },
-  shareTotal: { maxWidth: 62 },
   bar: { height: 10, flexDirection: 'row', gap: 2, borderRadius: RADIUS.full, overflow: 'hidden' },
   emptyBar: { backgroundColor: DARK_COLORS.track },
   figure: { flexGrow: 1, maxWidth: '100%' },

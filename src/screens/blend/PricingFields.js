@@ -10,7 +10,7 @@ const CURRENCY_OPTIONS = Object.entries(CURRENCIES).map(([value, { name }]) => (
 }));
 
 export function PricingFields({ form }) {
-  const { inputs, fields, updateInputs } = form;
+  const { inputs, fields, updateInputs, stepField } = form;
 
   function getFieldProps(id) {
     return {
@@ -20,10 +20,6 @@ export function PricingFields({ form }) {
       errorMessage: fields[id].errorMessage,
       onChangeText: (text) => updateInputs({ [id]: text }),
     };
-  }
-
-  function stepField(id, direction) {
-    updateInputs({ [id]: form.getSteppedText(fields[id], direction, id) });
   }
 
   return (

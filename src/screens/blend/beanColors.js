@@ -3,13 +3,13 @@ import { MATERIALS } from '../../constants/materials';
 /** One color for each component index. Neighbors contrast, on light and dark surfaces. */
 export const BEAN_COLORS = [
   MATERIALS.crema,
-  MATERIALS.leafLight,
   MATERIALS.cherryLight,
   MATERIALS.waterDark,
   MATERIALS.honey,
   MATERIALS.coffeeLight,
-  MATERIALS.greenBeanLight,
+  MATERIALS.greenBean,
   MATERIALS.heat,
-  MATERIALS.steelDark,
+  MATERIALS.water,
   MATERIALS.leaf,
+  MATERIALS.steel,
 ];

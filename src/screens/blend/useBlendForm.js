@@ -9,7 +9,7 @@ import {
 } from '../../domain/blend/blendForm';
 import { BLEND_RULES } from '../../domain/blend/blendRules';
 import { formatFieldText } from '../../domain/numbers/formatFieldText';
-import { stepNumber } from '../../domain/numbers/readNumber';
+import { stepFieldText } from '../../domain/numbers/stepFieldText';
 import { useCollection } from '../../hooks/useCollection';
 import { useRecordForm } from '../../hooks/useRecordForm';
 import { blendModel, createComponentListSchema, currencySchema } from '../../storage/models/blend';
@@ -44,16 +44,21 @@ export function useBlendForm(record) {
 
   const updateInputs = (changes) => setInputs({ ...inputs, ...changes });
 
-  function getSteppedText(field, direction, ruleId) {
-    return formatFieldText(
-      stepNumber(field.value ?? 0, direction, BLEND_RULES[ruleId]),
-      decimalSeparator
-    );
+  function stepField(fieldId, direction) {
+    updateInputs({
+      [fieldId]: stepFieldText(inputs[fieldId], direction, BLEND_RULES[fieldId], decimalSeparator),
+    });
   }
 
   function updateBean(key, changes) {
     updateInputs({
       beans: inputs.beans.map((bean) => (bean.key === key ? { ...bean, ...changes } : bean)),
+    });
+  }
+
+  function stepShare({ key, share }, direction) {
+    updateBean(key, {
+      share: stepFieldText(share, direction, BLEND_RULES.share, decimalSeparator),
     });
   }
 
@@ -101,7 +106,8 @@ export function useBlendForm(record) {
     ...form,
     ...reading,
     updateInputs,
-    getSteppedText,
+    stepField,
+    stepShare,
     updateBean,
     addBean,
     removeBean,

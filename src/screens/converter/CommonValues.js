@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
@@ -6,11 +6,18 @@ import { Row } from '../../components/Row';
 import { RADIUS, SPACING } from '../../constants/theme';
 import { UNITS } from '../../domain/converter/units';
 
+const TILE_MIN_WIDTH = 132;
+
 export function CommonValues({ commonValues, onSelect }) {
+  const { fontScale } = useWindowDimensions();
   return (
     <Row canWrap style={styles.grid}>
       {commonValues.map((commonValue) => (
-        <Card key={commonValue.label} onPress={() => onSelect(commonValue)} style={styles.tile}>
+        <Card
+          key={commonValue.label}
+          onPress={() => onSelect(commonValue)}
+          style={[styles.tile, { flexBasis: TILE_MIN_WIDTH * fontScale }]}
+        >
           <AppText variant="bodyStrong">{`${commonValue.value} ${UNITS[commonValue.fromUnitId].symbol}`}</AppText>
           <AppText variant="caption" color="textMuted">
             {commonValue.label}
@@ -25,7 +32,7 @@ const styles = StyleSheet.create({
   grid: { alignItems: 'stretch' },
   tile: {
     flexGrow: 1,
-    flexBasis: '40%',
+    flexShrink: 1,
     gap: 0,
     paddingVertical: SPACING.sm,
     borderRadius: RADIUS.inner,

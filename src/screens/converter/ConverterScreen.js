@@ -1,7 +1,7 @@
 import { useRef } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
-import { Chip } from '../../components/Chip';
+import { AppText } from '../../components/AppText';
 import { IconButton } from '../../components/IconButton';
 import { NumberField } from '../../components/NumberField';
 import { PickerField } from '../../components/PickerField';
@@ -9,7 +9,9 @@ import { Row } from '../../components/Row';
 import { Screen } from '../../components/screen/Screen';
 import { SectionHeader } from '../../components/SectionHeader';
 import { SegmentedControl } from '../../components/SegmentedControl';
-import { SPACING } from '../../constants/theme';
+import { Touchable } from '../../components/Touchable';
+import { RADIUS, SPACING, TOUCH_TARGET_SIZE } from '../../constants/theme';
+import { createThemedStyles } from '../../context/theme';
 import { isTemperatureUnit } from '../../domain/converter/conversion';
 import { CATEGORIES, UNITS } from '../../domain/converter/units';
 import { CommonValues } from './CommonValues';
@@ -19,6 +21,7 @@ import { useConverter } from './useConverter';
 const CATEGORY_OPTIONS = Object.entries(CATEGORIES).map(([value, { label }]) => ({ value, label }));
 
 export function ConverterScreen() {
+  const styles = useStyles();
   const scrollRef = useRef(null);
   const converter = useConverter();
   const { categoryId, fromUnitId, toUnitId, field } = converter;
@@ -31,7 +34,11 @@ export function ConverterScreen() {
   }
 
   // The decimal keypad has no minus key.
-  const signKey = <Chip label="±" aria-label="Change sign" onPress={converter.toggleSign} />;
+  const signKey = (
+    <Touchable aria-label="Change sign" onPress={converter.toggleSign} style={styles.signKey}>
+      <AppText variant="number">±</AppText>
+    </Touchable>
+  );
 
   return (
     <Screen title="Converter" scrollRef={scrollRef}>
@@ -86,6 +93,14 @@ export function ConverterScreen() {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles((colors) => ({
   units: { flex: 1, gap: SPACING.sm },
-});
+  signKey: {
+    minWidth: TOUCH_TARGET_SIZE,
+    minHeight: TOUCH_TARGET_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.full,
+    backgroundColor: colors.surfaceMuted,
+  },
+}));

@@ -3,8 +3,7 @@ import * as v from 'valibot';
 import { useServices } from '../../context/services';
 import { formatConversion, getValueRule } from '../../domain/converter/conversion';
 import { CATEGORIES } from '../../domain/converter/units';
-import { formatFieldText } from '../../domain/numbers/formatFieldText';
-import { stepNumber } from '../../domain/numbers/readNumber';
+import { stepFieldText } from '../../domain/numbers/stepFieldText';
 import { useNumberReader } from '../../hooks/useNumberReader';
 import { useToolInputs } from '../../hooks/useToolInputs';
 
@@ -52,8 +51,7 @@ export function useConverter() {
   const swapUnits = () => updateEntry({ fromUnitId: toUnitId, toUnitId: fromUnitId });
 
   function stepValue(direction) {
-    const nextValue = stepNumber(field.value ?? 0, direction, rule);
-    updateEntry({ text: formatFieldText(nextValue, locale.decimalSeparator) });
+    updateEntry({ text: stepFieldText(text, direction, rule, locale.decimalSeparator) });
   }
 
   return {

@@ -12,6 +12,10 @@ import { useTheme } from '../../context/theme';
 import { SCORE_RANGE, snapScore } from '../../domain/cupping/cuppingScore';
 import { formatFixed } from '../../domain/numbers/decimal';
 
+function getStepIndex(score) {
+  return (score - SCORE_RANGE.min) / SCORE_RANGE.step;
+}
+
 export const AttributeSlider = memo(function AttributeSlider({ attribute, score, onChange }) {
   const { colors } = useTheme();
   const { haptics } = useServices();
@@ -42,9 +46,11 @@ export const AttributeSlider = memo(function AttributeSlider({ attribute, score,
       <Stepper label={attribute.label} onStep={handleStep}>
         <Slider
           aria-label={attribute.label}
-          aria-valuemin={SCORE_RANGE.min}
-          aria-valuemax={SCORE_RANGE.max}
-          aria-valuenow={score}
+          // The platforms take only integers here, so the score itself goes in the text.
+          aria-valuemin={0}
+          aria-valuemax={getStepIndex(SCORE_RANGE.max)}
+          aria-valuenow={getStepIndex(score)}
+          aria-valuetext={scoreText}
           value={score}
           minimumValue={SCORE_RANGE.min}
           maximumValue={SCORE_RANGE.max}

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useRef } from 'react';
-import { Keyboard, StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { IconButton } from '../../components/IconButton';
@@ -26,17 +26,19 @@ export function CuppingForm({ session, shouldCloseOnSave }) {
   async function handleSave() {
     if (!(await form.saveSession())) return;
     Keyboard.dismiss();
-    scrollRef.current?.scrollTo({ y: 0 });
+    scrollRef.current?.scrollTo({ y: 0, animated: false });
   }
 
   const footer = (
     <>
       <SaveErrorNotice action={form.saveAction} />
-      <Row gap={SPACING.lg}>
-        <AppText variant="small" color="textMuted" style={styles.total}>
-          {'Total\n'}
-          <AppText variant="bodyStrong">{`${formatCuppingTotal(total)} points`}</AppText>
-        </AppText>
+      <Row gap={SPACING.lg} canWrap>
+        <View accessible style={styles.total}>
+          <AppText variant="caption" color="textMuted">
+            Total
+          </AppText>
+          <AppText variant="number">{formatCuppingTotal(total)}</AppText>
+        </View>
         <SaveRecordButton
           form={form}
           isValid={!sampleName.errorMessage && !notes.errorMessage}
@@ -101,6 +103,6 @@ export function CuppingForm({ session, shouldCloseOnSave }) {
 }
 
 const styles = StyleSheet.create({
-  total: { minWidth: 104, flexShrink: 1 },
+  total: { minWidth: 80 },
   saveButton: { flexGrow: 1 },
 });

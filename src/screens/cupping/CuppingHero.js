@@ -9,17 +9,26 @@ import { Row } from '../../components/Row';
 import { FIXED_COLORS, SPACING } from '../../constants/theme';
 import { formatCuppingTotal, getCuppingGrade } from '../../domain/cupping/cuppingScore';
 
-const SUMMARY_MIN_WIDTH = 120;
-const CHART_WIDTH = 204;
-const CHART_HEIGHT = 136;
-const CHART_LAYOUT = { centerX: 96, centerY: 70, radius: 50 };
+const SUMMARY_WIDTH = 126;
+
+/** In a narrower window the axis labels would be too small to read, so the chart omits them. */
+const MIN_LABELLED_WINDOW_WIDTH = 375;
+const LABELLED_CHART = {
+  viewBox: '0 0 196 130',
+  layout: { centerX: 93, centerY: 67, radius: 46 },
+  labelSize: 11,
+};
+const PLAIN_CHART = { viewBox: '0 0 130 130', layout: { centerX: 65, centerY: 68, radius: 60 } };
 
 export function CuppingHero({ sampleName, scores, total }) {
-  const { fontScale } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
+  const { viewBox, ...chartProps } =
+    width >= MIN_LABELLED_WINDOW_WIDTH ? LABELLED_CHART : PLAIN_CHART;
+
   return (
     <HeroCard>
       <Row canWrap gap={0} style={styles.row}>
-        <View style={[styles.summary, { flexBasis: SUMMARY_MIN_WIDTH * fontScale }]}>
+        <View accessible style={[styles.summary, { width: SUMMARY_WIDTH * fontScale }]}>
           <AppText variant="overline" color="accent" numberOfLines={3}>
             {sampleName || 'Your sample'}
           </AppText>
@@ -27,8 +36,8 @@ export function CuppingHero({ sampleName, scores, total }) {
           <Pill label={getCuppingGrade(total)} style={styles.grade} />
         </View>
         <View aria-hidden style={styles.chart}>
-          <Svg width={CHART_WIDTH} height={CHART_HEIGHT}>
-            <RadarChart layout={CHART_LAYOUT} scores={scores} labelSize={11} />
+          <Svg width="100%" height="100%" viewBox={viewBox}>
+            <RadarChart {...chartProps} scores={scores} />
           </Svg>
         </View>
       </Row>
@@ -37,8 +46,14 @@ export function CuppingHero({ sampleName, scores, total }) {
 }
 
 const styles = StyleSheet.create({
-  row: { justifyContent: 'center', rowGap: SPACING.md },
-  summary: { flexGrow: 1, flexShrink: 1, alignItems: 'flex-start', gap: 2 },
+  row: { rowGap: SPACING.xl },
+  summary: { maxWidth: '100%', alignItems: 'flex-start', gap: 2 },
   grade: { backgroundColor: FIXED_COLORS.heroOverlay },
-  chart: { marginVertical: -SPACING.sm, marginRight: -SPACING.lg },
+  chart: {
+    flexGrow: 1,
+    flexBasis: 110,
+    height: 136,
+    marginVertical: -SPACING.sm,
+    marginRight: -SPACING.sm,
+  },
 });

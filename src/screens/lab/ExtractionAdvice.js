@@ -24,12 +24,12 @@ export function ExtractionAdvice({ measurement }) {
   const { brewStyle } = measurement;
   return (
     <>
-      <Notice icon="bulb-outline" message={getExtractionZone(measurement).advice} />
       {getOffChartAngle(brewStyle, measurement) !== null && (
         <Notice
-          message={`This brew is off the ${brewStyle} chart, where the arrow points. Check your numbers and the brew style.`}
+          message={`This brew is off the ${brewStyle} chart. Check your numbers and the brew style.`}
         />
       )}
+      <Notice icon="bulb-outline" message={getExtractionZone(measurement).advice} />
     </>
   );
 }

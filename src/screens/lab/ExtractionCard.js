@@ -5,6 +5,7 @@ import Svg from 'react-native-svg';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { CONTROL_CHART_MARGINS, ControlChart } from '../../components/charts/ControlChart';
+import { getRatioLine } from '../../components/charts/controlChartGeometry';
 import { Pill } from '../../components/Pill';
 import { Row } from '../../components/Row';
 import { SegmentedControl } from '../../components/SegmentedControl';
@@ -18,17 +19,20 @@ const INITIAL_CHART_WIDTH = 316;
 
 const STYLE_OPTIONS = Object.entries(BREW_STYLES).map(([value, { label }]) => ({ value, label }));
 
-function describeLegend(ratio, savedCount) {
-  const ratioText = ratio ? `Dashed line: 1:${formatDecimal(ratio, 1)}, dose to beverage.` : null;
-  const savedText = savedCount > 0 ? 'Faint dots: saved results.' : null;
-  return [ratioText, savedText].filter(Boolean).join(' ');
+function describeLegend(layout, ratio, savedCount) {
+  const hasRatioLine = ratio !== null && getRatioLine(layout, ratio) !== null;
+  return [
+    hasRatioLine && `Line: ratio 1:${formatDecimal(ratio, 1)}`,
+    savedCount > 0 && 'Faint dots: saved results',
+  ]
+    .filter(Boolean)
+    .join(' · ');
 }
 
 export function ExtractionCard({ brewStyle, measurement, savedBrews, onChangeBrewStyle }) {
   const [chartWidth, setChartWidth] = useState(INITIAL_CHART_WIDTH);
   const zone = measurement && getExtractionZone(measurement);
   const ratio = measurement && measurement.beverageG / measurement.doseG;
-  const legend = describeLegend(ratio, savedBrews.length);
   const layout = {
     x: CONTROL_CHART_MARGINS.left,
     y: 0,
@@ -36,6 +40,7 @@ export function ExtractionCard({ brewStyle, measurement, savedBrews, onChangeBre
     height: CHART_HEIGHT - CONTROL_CHART_MARGINS.bottom,
     brewStyle,
   };
+  const legend = describeLegend(layout, ratio, savedBrews.length);
 
   return (
     <Card style={styles.card}>
@@ -48,11 +53,13 @@ export function ExtractionCard({ brewStyle, measurement, savedBrews, onChangeBre
             {measurement ? formatExtractionYield(measurement.eyPct) : '–'}
           </AppText>
           {zone && (
-            <Pill
-              label={zone.label}
-              tone={zone.isIdeal ? 'success' : 'danger'}
-              icon={zone.isIdeal ? 'checkmark-circle' : 'alert-circle'}
-            />
+            <View style={styles.zone}>
+              <Pill
+                label={zone.label}
+                tone={zone.isIdeal ? 'success' : 'danger'}
+                icon={zone.isIdeal ? 'checkmark-circle' : 'alert-circle'}
+              />
+            </View>
           )}
         </Row>
       </View>
@@ -84,4 +91,5 @@ export function ExtractionCard({ brewStyle, measurement, savedBrews, onChangeBre
 const styles = StyleSheet.create({
   card: { gap: SPACING.sm },
   readout: { rowGap: 0 },
+  zone: { flexGrow: 1, flexBasis: 132, alignItems: 'flex-end' },
 });

@@ -11,7 +11,14 @@ import { ExtractionCard } from './ExtractionCard';
 import { LabFormScreen } from './LabFormScreen';
 import { useExtractionForm } from './useExtractionForm';
 
+// A field takes more of the row, or wraps, as its text gets longer or the font larger.
 const FIELD_MIN_WIDTH = 100;
+const FIELD_PADDING = 44;
+const DIGIT_WIDTH = 15;
+
+function getFieldWidth(text, fontScale) {
+  return Math.max(FIELD_MIN_WIDTH, FIELD_PADDING + text.length * DIGIT_WIDTH) * fontScale;
+}
 
 export function ExtractionForm({ record, tabs }) {
   const { fontScale } = useWindowDimensions();
@@ -39,7 +46,7 @@ export function ExtractionForm({ record, tabs }) {
             value={inputs[id]}
             errorMessage={fields[id].isEmpty ? null : fields[id].errorMessage}
             onChangeText={(text) => setInputs({ ...inputs, [id]: text })}
-            style={[styles.field, { flexBasis: FIELD_MIN_WIDTH * fontScale }]}
+            style={[styles.field, { flexBasis: getFieldWidth(inputs[id], fontScale) }]}
           />
         ))}
       </Row>

@@ -18,8 +18,12 @@ export function ExtractionHistoryScreen({ navigation }) {
     const { id, brewStyle, tdsPct, beverageG, doseG, eyPct, at } = result;
     const zone = getExtractionZone(result);
     return {
-      title: `${formatExtractionYield(eyPct)} · ${zone.label}`,
-      subtitle: `TDS ${tdsPct}% · ${doseG} g in, ${beverageG} g out\n${BREW_STYLES[brewStyle].label} · ${formatDateTime(at)}`,
+      title: `${formatExtractionYield(eyPct)} extraction`,
+      subtitle: [
+        zone.label,
+        `TDS ${tdsPct}% · ${doseG} g : ${beverageG} g`,
+        `${BREW_STYLES[brewStyle].label} · ${formatDateTime(at)}`,
+      ].join('\n'),
       leading: <OutcomeBadge hasPassed={zone.isIdeal} />,
       onPress: () => navigation.navigate('Lab', { extractionId: id }),
     };

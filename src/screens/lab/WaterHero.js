@@ -5,12 +5,12 @@ import { DonutChart } from '../../components/charts/DonutChart';
 import { HeroCard } from '../../components/HeroCard';
 import { Icon } from '../../components/Icon';
 import { Row } from '../../components/Row';
-import { DARK_COLORS } from '../../constants/theme';
+import { DARK_COLORS, FIXED_COLORS } from '../../constants/theme';
 import { assessWater, formatPassCount, getWaterStatus } from '../../domain/water/waterAssessment';
 import { WATER_PARAMETERS } from '../../domain/water/waterParameters';
 
 const COLORS_BY_STATUS = {
-  untested: DARK_COLORS.track,
+  untested: FIXED_COLORS.heroOverlay,
   within: DARK_COLORS.success,
   low: DARK_COLORS.danger,
   high: DARK_COLORS.danger,

@@ -2,7 +2,7 @@ import * as v from 'valibot';
 
 import { useServices } from '../../context/services';
 import { formatFieldText } from '../../domain/numbers/formatFieldText';
-import { stepNumber } from '../../domain/numbers/readNumber';
+import { stepFieldText } from '../../domain/numbers/stepFieldText';
 import { mapWaterParameters } from '../../domain/water/waterParameters';
 import { useNumberReader } from '../../hooks/useNumberReader';
 import { useRecordForm } from '../../hooks/useRecordForm';
@@ -14,8 +14,8 @@ const DRAFT = {
   defaultInputs: mapWaterParameters(() => ''),
 };
 
-function getRule({ label, unit, step, inputRange }) {
-  return { label, unit, step, ...inputRange };
+function getRule({ label, unit, step, inputRange, passRange, target }) {
+  return { label, unit, step, ...inputRange, startValue: target ?? passRange.min };
 }
 
 /** Adds each field's reading and `measurement`, which is null if any is invalid or all are blank. */
@@ -45,11 +45,9 @@ export function useWaterForm(record) {
   }
 
   function stepValue(parameter, direction) {
-    const value = values[parameter.id];
-    const startValue = parameter.target ?? parameter.passRange.min;
     setText(
       parameter,
-      formatValue(value === null ? startValue : stepNumber(value, direction, getRule(parameter)))
+      stepFieldText(inputs[parameter.id], direction, getRule(parameter), locale.decimalSeparator)
     );
   }
 
