@@ -1,3 +1,5 @@
+import { buildIndex } from '../../src/domain/assistant/buildIndex';
+
 // Paths in generated `require` calls are relative to src/curriculum/generated/.
 const ROOT_PATH = '../../..';
 
@@ -44,6 +46,7 @@ export function createOutputFiles(curriculum) {
   return {
     'outline.json': JSON.stringify(createOutline(curriculum)),
     'questions.json': JSON.stringify(createQuestionBank(lessons)),
+    'assistantIndex.json': JSON.stringify(buildIndex(lessons)),
     'lessonLoaders.js': createLoaderModule(lessons.map(({ id }) => [id, `./lessons/${id}.json`])),
     'photoLoaders.js': createLoaderModule(
       photos.map(({ id, fileName }) => [id, `${ROOT_PATH}/assets/photos/${fileName}`])

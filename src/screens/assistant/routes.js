@@ -1,1 +1,8 @@
-export const assistantRoutes = [];
+export const assistantRoutes = [
+  {
+    name: 'Assistant',
+    path: 'assistant',
+    tabIcon: 'chatbubble-ellipses',
+    getComponent: () => require('./AssistantScreen').AssistantScreen,
+  },
+];
