@@ -1,18 +1,10 @@
-import { View } from 'react-native';
-import Svg from 'react-native-svg';
-
-import { RadarChart } from '../../components/charts/RadarChart';
+import { getCuppingRowProps } from '../../components/getCuppingRowProps';
 import { RecordList } from '../../components/RecordList';
 import { Screen } from '../../components/screen/Screen';
-import { formatCuppingTotal, getCuppingGrade } from '../../domain/cupping/cuppingScore';
-import { formatDateTime } from '../../domain/dates/formatDate';
 import { formatCount } from '../../domain/text/formatCount';
 import { useModelData } from '../../hooks/useCollection';
 import { cuppingSessionModel } from '../../storage/models/cuppingSession';
 import { reviewModel } from '../../storage/models/review';
-
-const THUMBNAIL_SIZE = 56;
-const THUMBNAIL_LAYOUT = { centerX: 28, centerY: 29, radius: 27 };
 
 const EMPTY_STATE = {
   icon: 'flower-outline',
@@ -24,18 +16,10 @@ const EMPTY_STATE = {
 export function CuppingHistoryScreen({ navigation }) {
   const reviews = useModelData(reviewModel);
 
-  function getRowProps({ id, sampleName, scores, total, createdAt }) {
+  function getRowProps(session) {
     return {
-      title: sampleName,
-      subtitle: `${formatCuppingTotal(total)} points · ${getCuppingGrade(total)}\n${formatDateTime(createdAt)}`,
-      leading: (
-        <View aria-hidden>
-          <Svg width={THUMBNAIL_SIZE} height={THUMBNAIL_SIZE}>
-            <RadarChart layout={THUMBNAIL_LAYOUT} scores={scores} />
-          </Svg>
-        </View>
-      ),
-      onPress: () => navigation.navigate('Cupping', { sessionId: id }),
+      ...getCuppingRowProps(session),
+      onPress: () => navigation.navigate('Cupping', { sessionId: session.id }),
     };
   }
 

@@ -1,0 +1,66 @@
+import { IconButton } from '../../components/IconButton';
+import { Notice } from '../../components/Notice';
+import { RecordList } from '../../components/RecordList';
+import { Screen } from '../../components/screen/Screen';
+import { hasWindowStartPassed } from '../../domain/exam/examForm';
+import { formatWindow } from '../../domain/exam/examMessage';
+import { useSaveAction } from '../../hooks/useSaveAction';
+import { examRequestModel } from '../../storage/models/examRequest';
+import { getDeletePrompt, STATUS_DISPLAY } from './requestDisplay';
+import { useNowMs } from './useNowMs';
+import { useSendRequest } from './useSendRequest';
+
+export function ExamRequestsScreen({ navigation }) {
+  const sendRequest = useSendRequest();
+  const nowMs = useNowMs();
+  const openForm = () => navigation.navigate('Exam');
+  const openRequest = ({ id }) => navigation.navigate('ExamRequest', { requestId: id });
+
+  // If the composer cannot open, the request's own screen says why and what to do.
+  const retryAction = useSaveAction(async (request) => {
+    const wasOpened = !hasWindowStartPassed(request, nowMs) && (await sendRequest(request));
+    if (!wasOpened) openRequest(request);
+  });
+
+  function getRowProps(request) {
+    const { label, icon } = STATUS_DISPLAY[request.status];
+    return {
+      icon,
+      title: request.city,
+      subtitle: `${label} · ${formatWindow(request)}`,
+      onPress: () => openRequest(request),
+      action: request.status === 'draft' && (
+        <IconButton
+          icon="paper-plane-outline"
+          variant="primary"
+          label={`Send request for ${request.city}`}
+          onPress={() => retryAction.run(request)}
+        />
+      ),
+    };
+  }
+
+  return (
+    <Screen
+      title="Exam requests"
+      action={<IconButton icon="add" label="New request" onPress={openForm} />}
+      isScrollable={false}
+    >
+      <RecordList
+        model={examRequestModel}
+        header={
+          <Notice message="The provider confirms each request with you directly. Demitasse takes no payment for exams." />
+        }
+        emptyState={{
+          icon: 'ribbon',
+          title: 'No requests yet',
+          message: 'When you feel ready, ask for a proctored exam with a trainer.',
+          actionLabel: 'Request an exam',
+          onAction: openForm,
+        }}
+        getRowProps={getRowProps}
+        getDeletePrompt={getDeletePrompt}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,94 @@
+import { useState } from 'react';
+
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { HeroCard } from '../../components/HeroCard';
+import { Notice } from '../../components/Notice';
+import { SaveErrorNotice } from '../../components/SaveErrorNotice';
+import { Screen } from '../../components/screen/Screen';
+import { toLocalDate } from '../../domain/dates/localDate';
+import {
+  createDefaultInputs,
+  createInputsFromRequest,
+  readExamInputs,
+} from '../../domain/exam/examForm';
+import { useCollection, useModelData } from '../../hooks/useCollection';
+import { useSaveAction } from '../../hooks/useSaveAction';
+import { useSubmitValidation } from '../../hooks/useSubmitValidation';
+import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
+import { createId } from '../../storage/createId';
+import { certificateModel } from '../../storage/models/certificate';
+import { examRequestModel } from '../../storage/models/examRequest';
+import { ExamFields } from './ExamFields';
+import { useNowMs } from './useNowMs';
+import { useSendRequest } from './useSendRequest';
+
+/** The form for a new request, or for the draft `params.requestId`. */
+export function ExamScreen({ navigation, params }) {
+  const collection = useCollection(examRequestModel);
+  const requests = useModelData(examRequestModel);
+  const certificate = useModelData(certificateModel);
+  const sendRequest = useSendRequest();
+  const nowMs = useNowMs();
+
+  const draft = requests.find(({ id, status }) => id === params.requestId && status === 'draft');
+  const [requestId] = useState(() => draft?.id ?? createId());
+  const [initialInputs] = useState(() =>
+    draft ? createInputsFromRequest(draft) : createDefaultInputs(certificate?.fullName ?? '', nowMs)
+  );
+  const [inputs, setInputs] = useState(initialInputs);
+  const form = readExamInputs(inputs, nowMs);
+  const { scrollRef, validateForm, visibleErrors, summaryMessage } = useSubmitValidation(form);
+  const allowRemoval = useUnsavedChangesGuard(
+    JSON.stringify(inputs) !== JSON.stringify(initialInputs)
+  );
+
+  const sendAction = useSaveAction(async () => {
+    const request = {
+      id: requestId,
+      ...form.values,
+      status: 'draft',
+      at: new Date().toISOString(),
+    };
+    await collection.saveRecord(request);
+    allowRemoval();
+    await sendRequest(request);
+    if (draft) navigation.goBack();
+    else navigation.replace('ExamRequest', { requestId });
+  });
+
+  return (
+    <Screen
+      title="Request an exam"
+      scrollRef={scrollRef}
+      footer={
+        <>
+          {summaryMessage && <Notice tone="danger" message={summaryMessage} />}
+          <SaveErrorNotice action={sendAction} />
+          <Button
+            label="Send request"
+            icon="mail-outline"
+            isLoading={sendAction.isSaving}
+            onPress={() => validateForm() && sendAction.run()}
+          />
+        </>
+      }
+    >
+      <HeroCard>
+        <AppText variant="title">Show a trainer what you can do</AppText>
+        <AppText variant="small" color="textMuted">
+          Ask for a proctored exam by email. The provider confirms your slot with you directly, and
+          Demitasse takes no payment for exams.
+        </AppText>
+      </HeroCard>
+      <ExamFields
+        inputs={inputs}
+        errorMessages={visibleErrors}
+        today={toLocalDate(nowMs)}
+        onChange={setInputs}
+        // The dates are the last fields, so an inline calendar opens below the fold.
+        onPickerLayout={() => scrollRef.current?.scrollToEnd()}
+      />
+    </Screen>
+  );
+}

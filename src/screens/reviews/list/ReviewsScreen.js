@@ -1,0 +1,67 @@
+import { useMemo } from 'react';
+import { FlatList, StyleSheet } from 'react-native';
+
+import { EmptyState } from '../../../components/EmptyState';
+import { IconButton } from '../../../components/IconButton';
+import { PAGE_CONTENT_STYLE, Screen } from '../../../components/screen/Screen';
+import { TabHeader } from '../../../components/screen/TabHeader';
+import { SPACING } from '../../../constants/theme';
+import { createListRows } from '../../../domain/reviews/listRows';
+import { useModelData } from '../../../hooks/useCollection';
+import { reviewModel } from '../../../storage/models/review';
+import { DraftCards } from './DraftCards';
+import { ReviewRow } from './ReviewRow';
+
+// Enough rows without photos to fill the tallest phone.
+const INITIAL_ROW_COUNT = 8;
+
+// Two screens above and below the viewport. Each mounted row can hold decoded photos.
+const WINDOW_SIZE = 5;
+
+const getRowKey = ({ review }) => review.id;
+const renderRow = ({ item }) => <ReviewRow {...item} />;
+
+export function ReviewsScreen({ navigation }) {
+  const reviews = useModelData(reviewModel);
+  const rows = useMemo(() => createListRows(reviews), [reviews]);
+  const openEditor = () => navigation.navigate('NewReview');
+
+  return (
+    <Screen isScrollable={false}>
+      <FlatList
+        data={rows}
+        keyExtractor={getRowKey}
+        renderItem={renderRow}
+        initialNumToRender={INITIAL_ROW_COUNT}
+        windowSize={WINDOW_SIZE}
+        contentContainerStyle={PAGE_CONTENT_STYLE}
+        ListHeaderComponentStyle={styles.header}
+        ListHeaderComponent={
+          <>
+            <TabHeader
+              overline="Your coffee journal"
+              title="Reviews"
+              action={
+                <IconButton icon="add" label="New review" variant="primary" onPress={openEditor} />
+              }
+            />
+            <DraftCards />
+          </>
+        }
+        ListEmptyComponent={
+          <EmptyState
+            icon="star"
+            title="No reviews yet"
+            message="Rate the coffees you drink out, and remember the ones worth going back for."
+            actionLabel="Write a review"
+            onAction={openEditor}
+          />
+        }
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: SPACING.md },
+});
