@@ -5,6 +5,7 @@ const CALCULATOR_PATH = '/tools/calculator';
 const TIMER_PATH = '/tools/timer';
 const SHOT_LOG_PATH = '/tools/timer/shots';
 const scenario = 'courseInProgress';
+const CUE_DURATION_MS = 1500;
 const START_MS = Date.parse('2027-03-01T08:00:00Z');
 
 /** Starts a brew of `method` and holds the clock `elapsedMs` later. */
@@ -13,13 +14,14 @@ async function runTimer(page, method, elapsedMs) {
   await page.clock.setFixedTime(START_MS);
   await press(page, 'Start');
   await page.clock.setFixedTime(START_MS + elapsedMs);
+  await page.waitForTimeout(CUE_DURATION_MS);
 }
 
 defineScreens([
   {
     name: 'calculator-espresso',
     path: CALCULATOR_PATH,
-    prepare: (page) => typeText(page, 'Ratio', '2'),
+    prepare: (page) => typeText(page, 'Ratio', '2.2'),
   },
   {
     name: 'calculator-invalid',
@@ -45,7 +47,7 @@ defineScreens([
   { name: 'calculator-save', path: CALCULATOR_PATH, prepare: (page) => press(page, 'Save recipe') },
   { name: 'recipes-empty', path: `${CALCULATOR_PATH}/recipes` },
   { name: 'recipes-list', path: `${CALCULATOR_PATH}/recipes`, scenario },
-  { name: 'timer-espresso-idle', path: TIMER_PATH },
+  { name: 'timer-espresso-idle', path: TIMER_PATH, scenario },
   {
     name: 'timer-espresso-running',
     path: TIMER_PATH,
@@ -81,6 +83,7 @@ defineScreens([
       await runTimer(page, 'Espresso', 22300);
       await press(page, 'Stop');
       await press(page, 'Sour', 'radio');
+      await page.waitForTimeout(CUE_DURATION_MS);
     },
   },
   { name: 'shot-suggestion', path: `${SHOT_LOG_PATH}/sample-shot-4`, scenario },

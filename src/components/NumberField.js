@@ -1,4 +1,4 @@
-import { TextInput, View } from 'react-native';
+import { TextInput, useWindowDimensions, View } from 'react-native';
 
 import { FONTS, SPACING } from '../constants/theme';
 import { createThemedStyles } from '../context/theme';
@@ -7,6 +7,9 @@ import { AppText } from './AppText';
 import { FieldFrame } from './FieldFrame';
 import { Row } from './Row';
 import { Stepper } from './Stepper';
+
+/** With less room than this for the number, the steppers wrap to their own line. */
+const MIN_BODY_WIDTH = 88;
 
 /**
  * A large number with a decimal keypad. `value` is the text as typed. `note` follows the label,
@@ -29,19 +32,24 @@ export function NumberField({
   ...props
 }) {
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
   const { frameProps, inputProps } = useFieldFocus({ onFocus, onBlur });
 
   return (
     <FieldFrame {...frameProps} errorMessage={errorMessage} style={style}>
       <Row canWrap>
         {leading}
-        <View style={styles.body}>
+        <View style={[styles.body, { flexBasis: MIN_BODY_WIDTH * fontScale }]}>
           <AppText aria-hidden variant="caption" color="textMuted">
             {label}
             {note ? <AppText variant="captionStrong" color="accent">{` · ${note}`}</AppText> : null}
           </AppText>
           <Row gap={0}>
-            {prefix ? <AppText variant="number">{prefix}</AppText> : null}
+            {prefix ? (
+              <AppText variant="number" style={styles.prefix}>
+                {prefix}
+              </AppText>
+            ) : null}
             <View style={styles.inputBox}>
               {/* An invisible copy of the text sizes the box, which keeps the unit beside it. */}
               <AppText aria-hidden variant="number" numberOfLines={1} style={styles.sizer}>
@@ -73,7 +81,9 @@ export function NumberField({
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  body: { flexGrow: 1, flexShrink: 1, flexBasis: 64 },
+  body: { flexGrow: 1, flexShrink: 1 },
+  // The prefix has the input's own line metrics, so that the two share a baseline.
+  prefix: { lineHeight: undefined, includeFontPadding: false },
   inputBox: { flexShrink: 1 },
   sizer: { opacity: 0, paddingRight: SPACING.xs + 1, paddingVertical: 1 },
   input: {
@@ -81,7 +91,6 @@ const useStyles = createThemedStyles((colors) => ({
     width: '100%',
     height: '100%',
     padding: 0,
-    // Android's font padding would push the digits off the baseline of the prefix.
     includeFontPadding: false,
     fontFamily: FONTS.semibold,
     fontSize: 24,

@@ -1,5 +1,6 @@
 import { useDialogs } from '../context/dialogs';
-import { formatRecipeTitle } from '../domain/recipe/brewMethods';
+import { BREW_METHODS } from '../domain/recipe/brewMethods';
+import { formatField } from '../domain/recipe/recipeFields';
 import { createId } from '../storage/createId';
 import { recipeModel } from '../storage/models/recipe';
 import { useCollection } from './useCollection';
@@ -14,10 +15,11 @@ export function useSaveRecipe() {
 
   return async function saveRecipe(recipe, replacedRecord) {
     const id = replacedRecord?.id ?? createId();
+    const defaultName = `${BREW_METHODS[recipe.method].title} 1:${formatField(recipe, 'ratio')}`;
     const wasSaved = await promptForName({
       title: 'Name this recipe',
       label: 'Recipe name',
-      initialName: replacedRecord?.name ?? formatRecipeTitle(recipe),
+      initialName: replacedRecord?.name ?? defaultName,
       onSave: (name) => collection.saveRecord({ ...recipe, id, name }),
     });
     if (wasSaved) showToast('Saved');

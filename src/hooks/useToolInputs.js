@@ -13,14 +13,15 @@ function rememberInputs(collection, toolId, inputs) {
 
 /**
  * `useState` whose value is remembered under `toolId`. A stored value that fails `schema` is
- * replaced by `defaultInputs`; `initialInputs`, if given, takes precedence over both.
+ * replaced by `defaultInputs`; `getInitialInputs(inputs)`, if given, adjusts it on mount.
  * The third result, `resetInputs()`, restores `defaultInputs`, even as the screen closes.
  */
-export function useToolInputs(toolId, { schema, defaultInputs, initialInputs }) {
+export function useToolInputs(toolId, { schema, defaultInputs, getInitialInputs }) {
   const collection = useCollection(toolInputsModel);
   const [inputs, setInputs] = useState(() => {
     const storedInputs = collection.getData()[toolId];
-    return initialInputs ?? (v.is(schema, storedInputs) ? storedInputs : defaultInputs);
+    const validInputs = v.is(schema, storedInputs) ? storedInputs : defaultInputs;
+    return getInitialInputs?.(validInputs) ?? validInputs;
   });
 
   useEffect(() => rememberInputs(collection, toolId, inputs), [collection, toolId, inputs]);

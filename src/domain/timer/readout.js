@@ -1,5 +1,4 @@
 import { formatFixed } from '../numbers/decimal';
-import { formatWeights } from '../recipe/recipeFields';
 import {
   classifyShotTime,
   describeShotTime,
@@ -29,7 +28,7 @@ function getEspressoReadout(timer, { stages, stageIndex }) {
     caption: isEarly ? `Aim for ${SHOT_WINDOW_TEXT}` : describeShotTime(seconds),
   };
   if (timer.status === 'idle') {
-    return { ...readout, label: formatWeights(timer.recipe), instruction: 'Start with the pump' };
+    return { ...readout, label: 'Ready', instruction: 'Start with the pump' };
   }
   if (timer.status === 'finished') {
     return {
@@ -46,7 +45,7 @@ function getFilterReadout(timer, { stages, stageIndex, stageRemainingMs, duratio
   const totalText = formatClock(durationMs / 1000);
   if (timer.status === 'idle') {
     return {
-      label: formatWeights(timer.recipe),
+      label: 'Ready',
       timeText: totalText,
       instruction: 'Start as you pour',
       caption: 'Zero the scale first',

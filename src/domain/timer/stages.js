@@ -73,5 +73,5 @@ export function getBrewError(recipe) {
   if (recipe.method === 'espresso') return null;
   const displayedRatio = roundDecimal(recipe.ratio, 2);
   if (displayedRatio >= MIN_FILTER_RATIO && displayedRatio <= MAX_FILTER_RATIO) return null;
-  return `The timer brews this method from 1:${MIN_FILTER_RATIO} to 1:${MAX_FILTER_RATIO}.`;
+  return `The timer needs a ratio from 1:${MIN_FILTER_RATIO} to 1:${MAX_FILTER_RATIO}.`;
 }

@@ -76,7 +76,7 @@ describe('getBrewError', () => {
 
   test('names the range for a filter ratio below 10', () => {
     expect(getBrewError({ method: 'v60', ratio: 9.99 })).toBe(
-      'The timer brews this method from 1:10 to 1:25.'
+      'The timer needs a ratio from 1:10 to 1:25.'
     );
   });
 });

@@ -1,3 +1,4 @@
+import { getElapsedMs } from '../drills/clock';
 import { BREW_METHODS } from '../recipe/brewMethods';
 import { createStages, getDurationMs } from './stages';
 
@@ -57,8 +58,7 @@ export function advanceTimer(timer, nowMs) {
   }
   if (timer.status !== 'running') return timer;
 
-  // A clock that was set back adds no time, and its new reading becomes the reference.
-  const elapsedMs = timer.elapsedMs + Math.max(0, nowMs - timer.updatedAtMs);
+  const elapsedMs = getElapsedMs(timer, nowMs);
   const durationMs = getDurationMs(createStages(timer.recipe));
   const overrunMs = elapsedMs - durationMs;
   if (overrunMs > RETENTION_MS) return resetTimer(timer);

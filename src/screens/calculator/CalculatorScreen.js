@@ -70,23 +70,20 @@ export function CalculatorScreen({ navigation, params }) {
         />
       }
       footer={
-        <>
-          {brewError ? <Notice message={brewError} /> : null}
-          <ButtonRow>
-            <Button
-              label="Save recipe"
-              variant="secondary"
-              disabled={!isValid}
-              onPress={handleSave}
-            />
-            <Button
-              label="Brew this"
-              icon="play"
-              disabled={!isValid || brewError !== null}
-              onPress={() => brewRecipe(recipe)}
-            />
-          </ButtonRow>
-        </>
+        <ButtonRow>
+          <Button
+            label="Save recipe"
+            variant="secondary"
+            disabled={!isValid}
+            onPress={handleSave}
+          />
+          <Button
+            label="Brew this"
+            icon="play"
+            disabled={!isValid || brewError !== null}
+            onPress={() => brewRecipe(recipe)}
+          />
+        </ButtonRow>
       }
     >
       <SegmentedControl
@@ -99,6 +96,7 @@ export function CalculatorScreen({ navigation, params }) {
       {form.fields.map((field) => (
         <RecipeField key={field.id} form={form} field={field} />
       ))}
+      {brewError ? <Notice message={brewError} /> : null}
       <ChipGroup
         label="Presets"
         options={getPresetOptions(recipe.method)}

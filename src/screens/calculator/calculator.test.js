@@ -145,6 +145,17 @@ describe('saved recipes', () => {
     expect((await readStoredData('recipe')).map((record) => record.doseG)).toEqual(expectedDosesG);
   });
 
+  test('reopening a recipe keeps the values of the other methods', async () => {
+    await renderApp({ path, data: { recipe: [GUJI] } });
+    await typeText('Dose', '20');
+
+    await press('Saved recipes');
+    await press(/^Guji/);
+    await press('Espresso', 'radio');
+
+    expect(screen.getByLabelText('Dose')).toHaveDisplayValue('20');
+  });
+
   test('renames a recipe', async () => {
     await renderSavedRecipes();
 
@@ -183,7 +194,7 @@ describe('Brew this', () => {
     await typeText('Ratio', '9');
 
     expect(getButton('Brew this')).toBeDisabled();
-    expect(screen.getByText('The timer brews this method from 1:10 to 1:25.')).toBeOnTheScreen();
+    expect(screen.getByText('The timer needs a ratio from 1:10 to 1:25.')).toBeOnTheScreen();
   });
 
   test('leaves a running timer alone unless the user replaces it', async () => {

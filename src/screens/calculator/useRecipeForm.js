@@ -32,9 +32,10 @@ function getForm({ method, forms }) {
 }
 
 /** A deep link can put anything in `recipeParam`. Parsing also drops a record's id and name. */
-function getInitialInputs(recipeParam) {
+function openRecipe(inputs, recipeParam) {
   const { success, output: recipe } = v.safeParse(recipeSchema, recipeParam);
-  return success ? { method: recipe.method, forms: { [recipe.method]: createForm(recipe) } } : null;
+  if (!success) return inputs;
+  return { method: recipe.method, forms: { ...inputs.forms, [recipe.method]: createForm(recipe) } };
 }
 
 /** The calculator's state: one remembered form for each method, opened on `recipeParam` if given. */
@@ -43,7 +44,7 @@ export function useRecipeForm(recipeParam) {
   const [inputs, setInputs] = useToolInputs('calculator', {
     schema: inputsSchema,
     defaultInputs: DEFAULT_INPUTS,
-    initialInputs: getInitialInputs(recipeParam),
+    getInitialInputs: (storedInputs) => openRecipe(storedInputs, recipeParam),
   });
   const form = getForm(inputs);
 

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
 import { Row } from '../../components/Row';
+import { SPACING } from '../../constants/theme';
 import { useServices } from '../../context/services';
 import { useTimerSelector, useTimerStore } from '../../context/timer';
 import { getShotSeconds } from '../../domain/shots/shotTime';
@@ -70,7 +71,7 @@ export function TimerControls() {
   );
 
   return (
-    <Row>
+    <Row canWrap>
       {leftId && <IconButton size={SIDE_BUTTON_SIZE} {...actions[leftId]} />}
       <Button isLarge style={styles.mainButton} {...actions[mainId]} />
       {rightId && <IconButton size={SIDE_BUTTON_SIZE} {...actions[rightId]} />}
@@ -79,5 +80,5 @@ export function TimerControls() {
 }
 
 const styles = StyleSheet.create({
-  mainButton: { flex: 1 },
+  mainButton: { flexGrow: 1, paddingHorizontal: SPACING.sm },
 });

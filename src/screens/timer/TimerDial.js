@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
@@ -11,8 +12,10 @@ import { isOpenEnded } from '../../domain/timer/timer';
 import { ShotWindowArc } from './ShotWindowArc';
 import { useRingProgress } from './useRingProgress';
 
-/** Above this font scale only the number fits inside the ring. */
-const MAX_INSIDE_FONT_SCALE = 1.2;
+const MIN_RING_SIZE = 244;
+const MAX_RING_SIZE = 320;
+/** The side of the largest text block that clears the ring, as a share of the ring's diameter. */
+const TEXT_BLOCK_FRACTION = 0.74;
 
 const COLOR_BY_SHOT_TIME = { low: 'accent', within: 'success', high: 'danger' };
 
@@ -36,7 +39,13 @@ function StageLabel() {
 function TimeText() {
   const timeText = useTimerSelector((timer) => getReadout(timer).timeText);
   return (
-    <AppText variant="readoutLarge" role="timer" numberOfLines={1} adjustsFontSizeToFit>
+    <AppText
+      variant="readoutLarge"
+      role="timer"
+      align="center"
+      numberOfLines={1}
+      adjustsFontSizeToFit
+    >
       {timeText}
     </AppText>
   );
@@ -63,21 +72,32 @@ function Instruction() {
 }
 
 export function TimerDial() {
-  const { width, height, fontScale } = useWindowDimensions();
+  const { width, height } = useWindowDimensions();
   const progress = useRingProgress();
   const color = useTimerSelector(getRingColor);
-  const hasShotWindow = useTimerSelector(isOpenEnded);
-  const isTextInside = fontScale <= MAX_INSIDE_FONT_SCALE;
-  const size = isTextInside ? clamp(Math.min(width - 72, height * 0.32), 244, 320) : 212;
+  const isEspresso = useTimerSelector(isOpenEnded);
+  // Large text that does not fit inside the ring moves above and below it.
+  const [isTextInside, setIsTextInside] = useState(true);
+
+  // An espresso's stage list is shorter, which leaves its ring more height.
+  const fittedSize = Math.min(width - 88, height * (isEspresso ? 0.36 : 0.32));
+  const size = isTextInside ? clamp(fittedSize, MIN_RING_SIZE, MAX_RING_SIZE) : MIN_RING_SIZE;
+  const textBlockSize = size * TEXT_BLOCK_FRACTION;
+
+  function handleTextLayout({ nativeEvent: { layout } }) {
+    if (layout.height > textBlockSize) setIsTextInside(false);
+  }
 
   return (
     <View style={styles.container}>
       {!isTextInside && <StageLabel />}
       <ProgressRing progress={progress} size={size} strokeWidth={12} color={color}>
-        {hasShotWindow && <ShotWindowArc ringSize={size} />}
-        {isTextInside && <StageLabel />}
-        <TimeText />
-        {isTextInside && <Instruction />}
+        {isEspresso && <ShotWindowArc ringSize={size} />}
+        <View onLayout={handleTextLayout} style={{ width: textBlockSize }}>
+          {isTextInside && <StageLabel />}
+          <TimeText />
+          {isTextInside && <Instruction />}
+        </View>
       </ProgressRing>
       {!isTextInside && <Instruction />}
     </View>

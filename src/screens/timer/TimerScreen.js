@@ -7,8 +7,10 @@ import { Screen } from '../../components/screen/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { useTimerSelector, useTimerStore } from '../../context/timer';
 import { BREW_METHOD_OPTIONS, formatRecipeTitle } from '../../domain/recipe/brewMethods';
+import { formatWeights } from '../../domain/recipe/recipeFields';
 import { selectMethod } from '../../domain/timer/timer';
 import { createId } from '../../storage/createId';
+import { LastShotCard } from './shots/LastShotCard';
 import { StageList } from './StageList';
 import { TimerControls } from './TimerControls';
 import { TimerDial } from './TimerDial';
@@ -55,12 +57,13 @@ export function TimerScreen({ navigation }) {
       <StageList recipe={recipe} />
       {isIdle && (
         <Button
-          label="Adjust recipe"
+          label={`Adjust recipe · ${formatWeights(recipe)}`}
           icon="options-outline"
           variant="link"
           onPress={adjustRecipe}
         />
       )}
+      {isIdle && recipe.method === 'espresso' && <LastShotCard />}
     </Screen>
   );
 }

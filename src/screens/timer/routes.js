@@ -8,7 +8,7 @@ export const timerRoutes = [
     path: 'tools/timer',
     tabName: 'Tools',
     isAlwaysDark: true,
-    optionalModels: [timerStateModel],
+    optionalModels: [timerStateModel, shotRecordModel],
     getComponent: () => require('./TimerScreen').TimerScreen,
   },
   {

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import {
   advanceTime,
@@ -7,8 +7,10 @@ import {
   readStoredData,
   renderApp,
   setAppState,
+  settleApp,
   typeText,
 } from '../../../test/renderApp';
+import * as iconModule from '../../components/Icon';
 
 const path = '/tools/timer';
 const MINUTE_MS = 60000;
@@ -51,6 +53,21 @@ describe('timer', () => {
 
     expect(getReadout()).toHaveTextContent('0:42');
     expect(screen.getByText('Pour to 60 g')).toBeOnTheScreen();
+  });
+
+  test('renders neither the header, the stages nor the controls on a tick', async () => {
+    // Each of the three contains an Icon, and the readout contains none.
+    const renderIcon = jest.spyOn(iconModule, 'Icon');
+    await startBrew('V60');
+    // The tab navigator renders once more, 32 ms after it mounts.
+    await advanceTime(50);
+    expect(renderIcon).toHaveBeenCalled();
+    renderIcon.mockClear();
+
+    await advanceTime(3000);
+
+    expect(renderIcon).not.toHaveBeenCalled();
+    renderIcon.mockRestore();
   });
 
   test('holds its time while paused', async () => {
@@ -190,6 +207,45 @@ describe('shot log', () => {
     expect(await readStoredData('shotRecord')).toMatchObject([
       { seconds: 27.4, doseG: 18, yieldG: 37.5, grindSetting: '12', taste: 'bitter' },
     ]);
+  });
+
+  test('records one shot on a double tap', async () => {
+    await pullShot(27000);
+    await press('Sour', 'radio');
+    const saveButton = screen.getByRole('button', { name: 'Save shot' });
+
+    fireEvent.press(saveButton);
+    fireEvent.press(saveButton);
+    await settleApp();
+
+    expect(await readStoredData('shotRecord')).toHaveLength(1);
+  });
+
+  test('keeps the form when the write fails', async () => {
+    const restoreWrites = failWrites('shotRecord');
+
+    await logShot(27000, 'Sour');
+    restoreWrites();
+
+    expect(screen.getByText(/We couldn't save/)).toBeOnTheScreen();
+    expect(screen.getByRole('radio', { name: 'Sour' })).toBeChecked();
+  });
+
+  test('asks before discarding a filled form', async () => {
+    await pullShot(27000);
+    await press('Sour', 'radio');
+
+    await press('Go back');
+
+    expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+  });
+
+  test('repeats the last suggestion on the idle timer', async () => {
+    await logShot(20000, 'Sour');
+
+    await press('Go back');
+
+    expect(screen.getByText('Last shot: 20.0 s · Sour')).toBeOnTheScreen();
   });
 
   test('disables Save shot until a taste is picked', async () => {

@@ -25,10 +25,10 @@ function getY(seconds) {
   return PLOT.bottom - fraction * (PLOT.bottom - PLOT.top);
 }
 
-function LegendItem({ icon, color, label }) {
+function LegendItem({ icon, color, label, style }) {
   return (
     <Row gap={SPACING.xs}>
-      <Icon name={icon} size={12} color={color} />
+      <Icon name={icon} size={12} color={color} style={style} />
       <AppText variant="caption" color="textMuted">
         {label}
       </AppText>
@@ -103,7 +103,12 @@ export function ShotChart({ shots }) {
         </Svg>
       </View>
       <Row canWrap gap={SPACING.md}>
-        <LegendItem icon="remove" color="success" label={`Target ${SHOT_WINDOW_TEXT}`} />
+        <LegendItem
+          icon="square"
+          color="success"
+          style={styles.bandSwatch}
+          label={`Target ${SHOT_WINDOW_TEXT}`}
+        />
         <LegendItem icon="ellipse" color="success" label="Balanced" />
         <LegendItem icon="ellipse-outline" color="accent" label="Not yet" />
       </Row>
@@ -113,5 +118,6 @@ export function ShotChart({ shots }) {
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.xs },
+  bandSwatch: { opacity: 0.35 },
   plot: { width: '100%', aspectRatio: WIDTH / HEIGHT },
 });
