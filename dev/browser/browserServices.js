@@ -5,6 +5,7 @@ import { DatePicker } from './DatePicker';
 import { pdf } from './pdf';
 import { photos } from './photos';
 import { share } from './share';
+import { textSize } from './textSize';
 
 /** Stand-ins for the device capabilities that a browser lacks. They override `deviceServices`. */
 export const browserServices = {
@@ -14,6 +15,7 @@ export const browserServices = {
   pdf,
   photos,
   share,
+  textSize,
   viewCapture: {
     captureView: (viewRef) => captureRef(viewRef, { format: 'jpg', result: 'data-uri' }),
   },

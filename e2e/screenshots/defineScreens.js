@@ -17,7 +17,11 @@ const VARIANTS = [
 const ANIMATION_SETTLE_MS = 250;
 
 /** Runs in the page. Doubles all text but icons, drawings and readouts, as a phone's setting does. */
-function doubleTextSize() {
+async function doubleTextSize() {
+  document.documentElement.style.fontSize = '32px';
+  window.dispatchEvent(new Event('resize'));
+  await new Promise((resolve) => setTimeout(resolve, 200));
+
   const READOUT_MIN_SIZE_PX = 40;
   const sizes = [
     ...document.querySelectorAll('[dir="auto"], [dir="auto"] *, input, textarea, select'),

@@ -9,6 +9,7 @@ import { network } from './network';
 import { pdf } from './pdf';
 import { photos } from './photos';
 import { share } from './share';
+import { textSize } from './textSize';
 import { viewCapture } from './viewCapture';
 
 /** The real adapter for each device capability. An entry point adds `billing`. */
@@ -24,5 +25,6 @@ export const deviceServices = {
   pdf,
   photos,
   share,
+  textSize,
   viewCapture,
 };

@@ -11,14 +11,16 @@ import { SectionHeader } from '../../components/SectionHeader';
 import { FIXED_COLORS, RADIUS, SPACING } from '../../constants/theme';
 import { TOOLS } from '../../constants/tools';
 import { useIsPro } from '../../hooks/useEntitlement';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 
 function ToolTile({ tool, isLocked, onPress }) {
+  const isLargeText = useIsLargeText();
   const Container = tool.isPro ? HeroCard : Card;
   return (
     <Container
       aria-label={isLocked ? `${tool.title}, needs Pro` : tool.title}
       onPress={onPress}
-      style={styles.tile}
+      style={[styles.tile, isLargeText && styles.wideTile]}
     >
       <IconBadge name={tool.icon} style={[styles.badge, tool.isPro && styles.proBadge]} />
       {isLocked && <Icon name="lock-closed" size={16} color="accent" style={styles.lock} />}
@@ -70,6 +72,7 @@ const styles = StyleSheet.create({
     padding: 14,
     borderRadius: RADIUS.card,
   },
+  wideTile: { flexBasis: '100%' },
   badge: { borderRadius: RADIUS.inner },
   proBadge: { backgroundColor: FIXED_COLORS.heroOverlay },
   lock: { position: 'absolute', top: 14, right: 14 },
