@@ -1,7 +1,7 @@
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { IconButton } from '../../components/IconButton';
-import { NumberField } from '../../components/NumberField';
+import { InlineNumberField } from '../../components/InlineNumberField';
 import { Row } from '../../components/Row';
 import { TextField } from '../../components/TextField';
 import { RADIUS, SPACING } from '../../constants/theme';
@@ -11,13 +11,9 @@ import { BLEND_RULES } from '../../domain/blend/blendRules';
 import { CURRENCIES } from '../../domain/blend/money';
 import { BEAN_COLORS } from './beanColors';
 
-const COST_MIN_WIDTH = 128;
-const SHARE_MIN_WIDTH = 204;
-
 /** The fields of the component at `index` of a `useBlendForm` result. */
 export function BeanFields({ form, index }) {
   const styles = useStyles();
-  const { fontScale } = useWindowDimensions();
   const { key, name, cost, share } = form.inputs.beans[index];
   const fields = form.fields.beans[index];
   const beanLabel = getBeanLabel(fields.name.value, index);
@@ -45,24 +41,20 @@ export function BeanFields({ form, index }) {
         />
       </Row>
       <Row canWrap gap={6} style={styles.numbers}>
-        <NumberField
+        <InlineNumberField
           label={BLEND_RULES.cost.label}
           prefix={CURRENCIES[form.inputs.currency].symbol}
-          placeholder="–"
           value={cost}
           errorMessage={fields.cost.isEmpty ? null : fields.cost.errorMessage}
           onChangeText={(text) => form.updateBean(key, { cost: text })}
-          style={[styles.number, { flexBasis: COST_MIN_WIDTH * fontScale }]}
         />
-        <NumberField
+        <InlineNumberField
           label={BLEND_RULES.share.label}
           unit="%"
-          placeholder="–"
           value={share}
           errorMessage={fields.share.isEmpty ? null : fields.share.errorMessage}
           onChangeText={(text) => form.updateBean(key, { share: text })}
           onStep={(direction) => form.stepShare({ key, share }, direction)}
-          style={[styles.number, { flexBasis: SHARE_MIN_WIDTH * fontScale }]}
         />
       </Row>
     </View>
@@ -79,5 +71,4 @@ const useStyles = createThemedStyles((colors) => ({
   swatch: { width: 18, height: 18, marginHorizontal: SPACING.sm, borderRadius: RADIUS.full },
   name: { flex: 1 },
   numbers: { alignItems: 'stretch' },
-  number: { flexGrow: 1, flexShrink: 1 },
 }));

@@ -1,7 +1,7 @@
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '../../components/AppText';
-import { NumberField } from '../../components/NumberField';
+import { InlineNumberField } from '../../components/InlineNumberField';
 import { Row } from '../../components/Row';
 import { EXTRACTION_RULES } from '../../domain/extraction/extractionYield';
 import { useModelData } from '../../hooks/useCollection';
@@ -11,17 +11,7 @@ import { ExtractionCard } from './ExtractionCard';
 import { LabFormScreen } from './LabFormScreen';
 import { useExtractionForm } from './useExtractionForm';
 
-// A field takes more of the row, or wraps, as its text gets longer or the font larger.
-const FIELD_MIN_WIDTH = 100;
-const FIELD_PADDING = 44;
-const DIGIT_WIDTH = 15;
-
-function getFieldWidth(text, fontScale) {
-  return Math.max(FIELD_MIN_WIDTH, FIELD_PADDING + text.length * DIGIT_WIDTH) * fontScale;
-}
-
 export function ExtractionForm({ record, tabs }) {
-  const { fontScale } = useWindowDimensions();
   const form = useExtractionForm(record);
   const { inputs, setInputs, fields, measurement } = form;
   const savedBrews = useModelData(extractionCalcModel).filter(
@@ -38,15 +28,13 @@ export function ExtractionForm({ record, tabs }) {
       {tabs}
       <Row canWrap style={styles.fields}>
         {Object.entries(EXTRACTION_RULES).map(([id, { label, unit }]) => (
-          <NumberField
+          <InlineNumberField
             key={id}
             label={label}
             unit={unit}
-            placeholder="–"
             value={inputs[id]}
             errorMessage={fields[id].isEmpty ? null : fields[id].errorMessage}
             onChangeText={(text) => setInputs({ ...inputs, [id]: text })}
-            style={[styles.field, { flexBasis: getFieldWidth(inputs[id], fontScale) }]}
           />
         ))}
       </Row>
@@ -67,5 +55,4 @@ export function ExtractionForm({ record, tabs }) {
 
 const styles = StyleSheet.create({
   fields: { alignItems: 'stretch' },
-  field: { flexGrow: 1, flexShrink: 1 },
 });

@@ -1,0 +1,21 @@
+import { StyleSheet, useWindowDimensions } from 'react-native';
+
+import { NumberField } from './NumberField';
+
+const FRAME_WIDTH = 36;
+const STEPPER_WIDTH = 104;
+const CHARACTER_WIDTH = 14;
+const MIN_TEXT_WIDTH = 64;
+
+/** A NumberField for a wrapping row. It widens, then wraps, as its text or the font size grows. */
+export function InlineNumberField(props) {
+  const { prefix = '', value, unit = '', onStep } = props;
+  const { fontScale } = useWindowDimensions();
+  const textWidth = Math.max(MIN_TEXT_WIDTH, `${prefix}${value}${unit}`.length * CHARACTER_WIDTH);
+  const flexBasis = FRAME_WIDTH + textWidth * fontScale + (onStep ? STEPPER_WIDTH : 0);
+  return <NumberField placeholder="–" {...props} style={[styles.field, { flexBasis }]} />;
+}
+
+const styles = StyleSheet.create({
+  field: { flexGrow: 1, flexShrink: 1 },
+});
