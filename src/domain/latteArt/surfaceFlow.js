@@ -54,3 +54,10 @@ export function dragPoint(point, { origin, travel, depth, reach }) {
   const scale = (depth * parallelFalloff * normalFalloff) / CUT_FALLOFF_INTEGRAL;
   return { x: point.x + travel.x * scale, y: point.y + travel.y * scale };
 }
+
+/** Rotates `point` about the cup's center, by `angle` radians there and by 0 at the wall. */
+export function swirlPoint(point, angle) {
+  const cosine = Math.cos(angle * getWallDamping(point));
+  const sine = Math.sin(angle * getWallDamping(point));
+  return { x: point.x * cosine - point.y * sine, y: point.x * sine + point.y * cosine };
+}

@@ -1,0 +1,36 @@
+const RAY_COUNT = 14;
+const RAYS = Array.from({ length: RAY_COUNT }, (_, index) => {
+  const angle = (2 * Math.PI * index) / RAY_COUNT;
+  return { x: Math.cos(angle), y: Math.sin(angle) };
+});
+const NEIGHBOR_COUNT = 8;
+
+function findNeighborOffsets(center, centers) {
+  return centers
+    .filter((other) => other !== center)
+    .map((other) => {
+      const x = other.x - center.x;
+      const y = other.y - center.y;
+      return { x, y, distance: Math.sqrt(x * x + y * y) };
+    })
+    .sort((first, second) => first.distance - second.distance)
+    .slice(0, NEIGHBOR_COUNT);
+}
+
+/**
+ * Returns an outline for the bubble at each of `centers`. A bubble is a circle of `maxRadius`,
+ * flattened wherever it would come within `wallThickness` of a neighbor.
+ */
+export function createFoamCells(centers, { maxRadius, wallThickness }) {
+  return centers.map((center) => {
+    const offsets = findNeighborOffsets(center, centers);
+    return RAYS.map((ray) => {
+      let radius = maxRadius;
+      for (const { x, y, distance } of offsets) {
+        const cosine = (ray.x * x + ray.y * y) / distance;
+        if (cosine > 0) radius = Math.min(radius, (distance - wallThickness) / 2 / cosine);
+      }
+      return { x: center.x + ray.x * radius, y: center.y + ray.y * radius };
+    });
+  });
+}
