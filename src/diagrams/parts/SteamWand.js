@@ -10,9 +10,15 @@ const JET_PATH = 'M-3 2-14 24Q-8 27-6 21zM0 3-4 29Q0 33 4 29zM3 2 14 24Q8 27 6 2
 
 /**
  * A steam wand. The origin is the end of its tip, and the pipe rises `length` units from there, so
- * `translate(x y) rotate(angle)` places the tip. `isSteaming` adds the jets below the tip.
+ * `translate(x y) rotate(angle)` places the tip. `gripDistance` runs from the tip to the middle of
+ * the rubber grip, and `isSteaming` adds the jets below the tip.
  */
-export function SteamWand({ transform, length = 150, isSteaming = false }) {
+export function SteamWand({
+  transform,
+  length = 150,
+  gripDistance = length - 23,
+  isSteaming = false,
+}) {
   return (
     <G transform={transform}>
       {isSteaming ? <Path d={JET_PATH} fill={MATERIALS.water} opacity={0.75} /> : null}
@@ -31,7 +37,7 @@ export function SteamWand({ transform, length = 150, isSteaming = false }) {
       <Shaded
         as={Rect}
         x={-7}
-        y={8 - length}
+        y={-gripDistance - GRIP_LENGTH / 2}
         width={14}
         height={GRIP_LENGTH}
         rx={4}

@@ -26,3 +26,14 @@ export function createScatter(count, seed) {
     size: getRandomNumber(),
   }));
 }
+
+/** Returns a closed curve that rounds every corner of the polygon `points` (`[{ x, y }]`). */
+export function createRoundedLoopPath(points, scale = 1) {
+  const format = (x, y) => `${round(x * scale)} ${round(y * scale)}`;
+  const formatMidpoint = (start, end) => format((start.x + end.x) / 2, (start.y + end.y) / 2);
+  const curves = points.map((point, index) => {
+    const next = points[(index + 1) % points.length];
+    return `Q${format(point.x, point.y)} ${formatMidpoint(point, next)}`;
+  });
+  return `M${formatMidpoint(points[points.length - 1], points[0])}${curves.join('')}z`;
+}
