@@ -1,0 +1,51 @@
+// `cellIndex` is the position on the tray, in reading order. `label` describes what is visible.
+export const GREEN_DEFECTS = [
+  {
+    id: 'sour',
+    cellIndex: 1,
+    isPrimary: true,
+    label: 'Reddish brown bean',
+    title: 'Full sour, primary',
+    text: 'It fermented too long and tastes of vinegar. A single one costs the sample its specialty grade.',
+  },
+  {
+    id: 'broken',
+    cellIndex: 4,
+    isPrimary: false,
+    label: 'Half a bean',
+    title: 'Broken, secondary',
+    text: 'A badly set machine cut it, and it will burn in the roaster. Five count as one full defect.',
+  },
+  {
+    id: 'insect',
+    cellIndex: 7,
+    isPrimary: false,
+    label: 'Bean with two holes',
+    title: 'Slight insect damage, secondary',
+    text: 'A berry borer tunneled in. Ten such beans count as one full defect.',
+  },
+  {
+    id: 'stone',
+    cellIndex: 13,
+    isPrimary: true,
+    label: 'Gray, angular lump',
+    title: 'Stone, primary',
+    text: 'Foreign matter from the drying patio. It survives roasting and can wreck a set of burrs.',
+  },
+  {
+    id: 'unripe',
+    cellIndex: 15,
+    isPrimary: false,
+    label: 'Small, wrinkled bean',
+    title: 'Unripe, secondary',
+    text: 'Picked too early, it is small and wrinkled and will taste of straw. Five count as one full defect.',
+  },
+  {
+    id: 'black',
+    cellIndex: 19,
+    isPrimary: true,
+    label: 'Black bean',
+    title: 'Full black, primary',
+    text: 'Its cherry died on the tree or lay on the ground. One is enough to make a brew taste rotten.',
+  },
+];

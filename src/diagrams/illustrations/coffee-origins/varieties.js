@@ -1,0 +1,105 @@
+const BRONZE_TIP = '#b9814a';
+
+// `branchPath` joins a variety to `parentId`, or to the trunk. `sprig` holds its Sprig props.
+export const VARIETIES = [
+  {
+    id: 'arabica',
+    title: 'Arabica',
+    x: 150,
+    y: 222,
+    branchPath: 'M150 310C148 280 152 250 150 222',
+    branchWidth: 11,
+    text: 'The sweet, aromatic species, and the parent of the varieties above it. Its seeds are 0.9 to 1.5% caffeine.',
+  },
+  {
+    id: 'liberica',
+    title: 'Liberica',
+    x: 46,
+    y: 230,
+    branchPath: 'M148 306C140 272 76 296 46 232',
+    branchWidth: 7,
+    sprig: { leafSize: 1.05, cherryRadius: 7.5 },
+    text: 'A separate, rare species with huge leaves and fruit. It tastes of jackfruit, wood and smoke.',
+  },
+  {
+    id: 'robusta',
+    title: 'Robusta',
+    x: 254,
+    y: 230,
+    branchPath: 'M152 306C160 272 224 296 254 232',
+    branchWidth: 8,
+    sprig: { leafSize: 1.05, cherryRadius: 4.8, cherryElongation: 1 },
+    text: 'A hardy species with small, round cherries. Heavy and bitter, with about twice the caffeine of arabica.',
+  },
+  {
+    id: 'gesha',
+    title: 'Gesha',
+    parentId: 'arabica',
+    x: 40,
+    y: 134,
+    branchPath: 'M150 222C128 178 66 206 40 136',
+    branchWidth: 5,
+    sprig: { cherryRadius: 4.8, cherryElongation: 1.4 },
+    text: 'An Ethiopian arabica, outside both old lineages. It yields little and tastes of jasmine and bergamot.',
+  },
+  {
+    id: 'typica',
+    title: 'Typica',
+    parentId: 'arabica',
+    x: 118,
+    y: 130,
+    branchPath: 'M150 222C150 186 120 182 118 130',
+    branchWidth: 5,
+    sprig: { tipColor: BRONZE_TIP, cherryElongation: 1.25 },
+    text: 'One of the two old lineages that spread from Yemen. A tall tree with bronze young leaves and a clean, sweet cup.',
+  },
+  {
+    id: 'bourbon',
+    title: 'Bourbon',
+    parentId: 'arabica',
+    x: 200,
+    y: 134,
+    branchPath: 'M150 222C160 184 198 194 200 134',
+    branchWidth: 7,
+    sprig: { cherryElongation: 1, cherryColors: ['#f9d763', '#d99a1e'] },
+    text: 'The other old lineage, named after an island. Its fruit ripens red or yellow, and the cup is round and complex.',
+  },
+  {
+    id: 'sl28',
+    title: 'SL28',
+    parentId: 'bourbon',
+    x: 82,
+    y: 42,
+    branchPath: 'M200 134C172 78 104 112 82 44',
+    branchWidth: 4,
+    text: 'A Bourbon relative selected in Kenya. It copes with drought and is famous for blackcurrant acidity.',
+  },
+  {
+    id: 'caturra',
+    title: 'Caturra',
+    parentId: 'bourbon',
+    x: 168,
+    y: 38,
+    branchPath: 'M200 134C202 92 170 92 168 38',
+    branchWidth: 4.5,
+    sprig: { leafSize: 0.72 },
+    text: 'A natural dwarf form of Bourbon, found in Brazil. Short trees can be planted closer and picked more easily.',
+  },
+  {
+    id: 'catimor',
+    title: 'Catimor',
+    parentId: 'caturra',
+    x: 258,
+    y: 46,
+    branchPath: 'M168 38C198 56 226 36 258 46',
+    branchWidth: 3.5,
+    sprig: { tipColor: BRONZE_TIP },
+    text: 'Caturra crossed with a natural arabica and robusta hybrid. The dotted line is its source of leaf rust resistance.',
+  },
+];
+
+/** Returns the variety `varietyId`, followed by its ancestors. */
+export function getLineage(varietyId) {
+  const variety = VARIETIES.find(({ id }) => id === varietyId);
+  return variety ? [variety, ...getLineage(variety.parentId)] : [];
+}

@@ -1,0 +1,133 @@
+import { memo, useState } from 'react';
+import { Circle, G, Path, Rect } from 'react-native-svg';
+
+import { MATERIALS } from '../../../constants/materials';
+import { useTheme } from '../../../context/theme';
+import { getProbeTemperatureC } from '../../../domain/roasting/roastCurve';
+import { Canvas } from '../../Canvas';
+import { getStage, SequenceScrubber } from '../../controls/SequenceScrubber';
+import { Diagram } from '../../Diagram';
+import { Label } from '../../svg/Label';
+import { Shaded } from '../../svg/Shaded';
+import { RoastAxes } from './RoastAxes';
+import { createProbePath, createRoastChart, formatMinutes } from './roastChart';
+import { RoastingBean } from './RoastingBean';
+import {
+  AIR_TEMPERATURE_C,
+  DROP_MIN,
+  FIRST_CRACK_MIN,
+  ROAST_STAGES,
+  TOTAL_MIN,
+  YELLOW_MIN,
+} from './roastStages';
+
+const CHART = createRoastChart({ top: 174, bottom: 280, right: 293, maxMin: DROP_MIN });
+const FULL_CURVE_PATH = createProbePath(CHART, DROP_MIN, AIR_TEMPERATURE_C);
+const PHASES = [
+  { label: 'Drying', startMin: 0, endMin: YELLOW_MIN, color: MATERIALS.greenBean },
+  { label: 'Browning', startMin: YELLOW_MIN, endMin: FIRST_CRACK_MIN, color: MATERIALS.honey },
+  { label: 'Development', startMin: FIRST_CRACK_MIN, endMin: DROP_MIN, color: MATERIALS.cremaDark },
+];
+
+const PhaseBands = memo(function PhaseBands() {
+  const { getX, top, bottom } = CHART;
+  return PHASES.map(({ label, startMin, endMin, color }) => (
+    <G key={label}>
+      <Rect
+        x={getX(startMin)}
+        y={top}
+        width={getX(endMin) - getX(startMin)}
+        height={bottom - top}
+        fill={color}
+        fillOpacity={0.24}
+      />
+      <Label x={getX((startMin + endMin) / 2)} y={bottom - 9} color="text">
+        {label}
+      </Label>
+    </G>
+  ));
+});
+
+function Readout({ y, label, value, size }) {
+  return (
+    <G>
+      <Label x={176} y={y} anchor="start">
+        {label}
+      </Label>
+      <Label x={176} y={y + 20} anchor="start" size={size} color="text" isStrong>
+        {value}
+      </Label>
+    </G>
+  );
+}
+
+export default function RoastPhasesDiagram() {
+  const { colors } = useTheme();
+  const [progress, setProgress] = useState(0.15);
+  const stage = getStage(ROAST_STAGES, progress);
+  const elapsedMin = Math.min(progress * TOTAL_MIN, DROP_MIN);
+  const temperatureC = getProbeTemperatureC(elapsedMin, AIR_TEMPERATURE_C);
+  const isCooling = stage.id === 'cooling';
+
+  return (
+    <Diagram
+      hint="Drag through the roast"
+      caption={stage}
+      note="An illustrative dark roast. Readings vary."
+    >
+      <Canvas
+        height={302}
+        description="A coffee bean that swells and darkens, above its temperature curve"
+      >
+        <G transform="translate(84 86)">
+          <Shaded
+            as={Circle}
+            r={82}
+            colors={[MATERIALS.porcelain, MATERIALS.porcelainShade]}
+            direction="sphere"
+            stroke={MATERIALS.porcelainEdge}
+          />
+          <RoastingBean elapsedMin={elapsedMin} stageId={stage.id} />
+        </G>
+        <Readout
+          y={22}
+          label={isCooling ? 'Dropped at' : 'Time'}
+          value={formatMinutes(elapsedMin)}
+          size={21}
+        />
+        <Readout y={72} label="Probe" value={`${Math.round(temperatureC)} °C`} size={21} />
+        <Readout y={122} label="Smells of" value={stage.smell} size={14} />
+        <PhaseBands />
+        <RoastAxes chart={CHART} />
+        <Path
+          d={FULL_CURVE_PATH}
+          fill="none"
+          stroke={colors.text}
+          strokeOpacity={0.2}
+          strokeWidth={2}
+        />
+        <Path
+          d={createProbePath(CHART, elapsedMin, AIR_TEMPERATURE_C)}
+          fill="none"
+          stroke={colors.text}
+          strokeWidth={2.5}
+          strokeLinecap="round"
+        />
+        <Circle
+          cx={CHART.getX(elapsedMin)}
+          cy={CHART.getY(temperatureC)}
+          r={6}
+          fill={colors.primary}
+          stroke={colors.surface}
+          strokeWidth={2}
+        />
+      </Canvas>
+      <SequenceScrubber
+        label="Roast time"
+        stages={ROAST_STAGES}
+        progress={progress}
+        onChange={setProgress}
+      />
+    </Diagram>
+  );
+}

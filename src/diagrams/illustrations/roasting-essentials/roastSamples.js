@@ -1,0 +1,51 @@
+// `roast` is the surface and `coreRoast` the center. `label` describes what is visible.
+export const ROAST_SAMPLES = [
+  {
+    id: 'sound',
+    label: 'Evenly brown bean',
+    title: 'Well roasted',
+    roast: 0.66,
+    coreRoast: 0.62,
+    text: 'Evenly brown from surface to center, and brittle. The cup is sweet. Compare the others with this one.',
+  },
+  {
+    id: 'scorched',
+    label: 'Bean with a black patch',
+    title: 'Scorched',
+    roast: 0.6,
+    coreRoast: 0.56,
+    text: 'Its flat face lay on metal that was too hot. It tastes ashy. Start with a cooler or faster drum.',
+  },
+  {
+    id: 'quaker',
+    label: 'Pale tan bean',
+    title: 'Quaker',
+    roast: 0.36,
+    coreRoast: 0.32,
+    text: 'An unripe seed, with too little sugar to brown. It tastes of dry peanuts and paper. Pick it out.',
+  },
+  {
+    id: 'tipped',
+    label: 'Bean with black ends',
+    title: 'Tipped',
+    roast: 0.6,
+    coreRoast: 0.56,
+    text: 'Heat went in too fast and burned the delicate ends. It adds a biting edge. Use gentler heat.',
+  },
+  {
+    id: 'baked',
+    label: 'Dull brown bean',
+    title: 'Baked',
+    roast: 0.64,
+    coreRoast: 0.64,
+    text: 'It looks normal, inside and out. The roast stalled, and only the flat, bready cup gives it away.',
+  },
+  {
+    id: 'underdeveloped',
+    label: 'Small, wrinkled bean',
+    title: 'Underdeveloped',
+    roast: 0.54,
+    coreRoast: 0.16,
+    text: 'Brown outside, but pale and hard within. It tastes grassy and sour. The center needed more time.',
+  },
+];
