@@ -1,5 +1,6 @@
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
+import { useFontScale } from '../hooks/useFontScale';
 import { NumberField } from './NumberField';
 
 const FRAME_WIDTH = 36;
@@ -10,10 +11,17 @@ const MIN_TEXT_WIDTH = 64;
 /** A NumberField for a wrapping row. It widens, then wraps, as its text or the font size grows. */
 export function InlineNumberField(props) {
   const { prefix = '', value, unit = '', onStep } = props;
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const textWidth = Math.max(MIN_TEXT_WIDTH, `${prefix}${value}${unit}`.length * CHARACTER_WIDTH);
   const flexBasis = FRAME_WIDTH + textWidth * fontScale + (onStep ? STEPPER_WIDTH : 0);
-  return <NumberField placeholder="–" {...props} style={[styles.field, { flexBasis }]} />;
+  return (
+    <NumberField
+      placeholder="–"
+      {...props}
+      minBodyWidth={textWidth}
+      style={[styles.field, { flexBasis }]}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

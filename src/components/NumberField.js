@@ -1,8 +1,9 @@
-import { TextInput, useWindowDimensions, View } from 'react-native';
+import { TextInput, View } from 'react-native';
 
 import { FONTS, SPACING } from '../constants/theme';
 import { createThemedStyles } from '../context/theme';
 import { useFieldFocus } from '../hooks/useFieldFocus';
+import { useFontScale } from '../hooks/useFontScale';
 import { AppText } from './AppText';
 import { FieldFrame } from './FieldFrame';
 import { Row } from './Row';
@@ -25,6 +26,7 @@ export function NumberField({
   errorMessage,
   leading,
   footer,
+  minBodyWidth = MIN_BODY_WIDTH,
   onStep,
   onFocus,
   onBlur,
@@ -32,14 +34,14 @@ export function NumberField({
   ...props
 }) {
   const styles = useStyles();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const { frameProps, inputProps } = useFieldFocus({ onFocus, onBlur });
 
   return (
     <FieldFrame {...frameProps} errorMessage={errorMessage} style={style}>
       <Row canWrap>
         {leading}
-        <View style={[styles.body, { flexBasis: MIN_BODY_WIDTH * fontScale }]}>
+        <View style={[styles.body, { flexBasis: minBodyWidth * fontScale }]}>
           <AppText aria-hidden variant="caption" color="textMuted">
             {label}
             {note ? <AppText variant="captionStrong" color="accent">{` · ${note}`}</AppText> : null}

@@ -7,7 +7,7 @@ import { getRangeFraction } from '../../domain/numbers/getRangeFraction';
 
 export const CHART_EY_RANGE = { min: 14, max: 26 };
 
-export const CHART_TDS_RANGES = {
+const CHART_TDS_RANGES = {
   filter: { min: 0.9, max: 1.7 },
   espresso: { min: 4, max: 16 },
 };

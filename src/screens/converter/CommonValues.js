@@ -1,15 +1,16 @@
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Row } from '../../components/Row';
 import { RADIUS, SPACING } from '../../constants/theme';
 import { UNITS } from '../../domain/converter/units';
+import { useFontScale } from '../../hooks/useFontScale';
 
 const TILE_MIN_WIDTH = 132;
 
 export function CommonValues({ commonValues, onSelect }) {
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   return (
     <Row canWrap style={styles.grid}>
       {commonValues.map((commonValue) => (

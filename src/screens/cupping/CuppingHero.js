@@ -8,6 +8,7 @@ import { Pill } from '../../components/Pill';
 import { Row } from '../../components/Row';
 import { FIXED_COLORS, SPACING } from '../../constants/theme';
 import { formatCuppingTotal, getCuppingGrade } from '../../domain/cupping/cuppingScore';
+import { useFontScale } from '../../hooks/useFontScale';
 
 const SUMMARY_WIDTH = 126;
 
@@ -21,7 +22,8 @@ const LABELLED_CHART = {
 const PLAIN_CHART = { viewBox: '0 0 130 130', layout: { centerX: 65, centerY: 68, radius: 60 } };
 
 export function CuppingHero({ sampleName, scores, total }) {
-  const { width, fontScale } = useWindowDimensions();
+  const { width } = useWindowDimensions();
+  const fontScale = useFontScale();
   const { viewBox, ...chartProps } =
     width >= MIN_LABELLED_WINDOW_WIDTH ? LABELLED_CHART : PLAIN_CHART;
 
