@@ -15,7 +15,7 @@ export function isShareRemainderAllowed(remainderPct) {
 }
 
 /** Returns the unrounded price, as a Big, of which `marginPct` percent remains after `cost`. */
-export function calculatePrice(cost, marginPct) {
+function calculatePrice(cost, marginPct) {
   return Big(cost).times(100).div(Big(100).minus(marginPct));
 }
 
