@@ -3,6 +3,23 @@ import { defineScreens } from './defineScreens';
 
 const scenario = 'courseInProgress';
 
+async function saveLongReview(page) {
+  await typeText(
+    page,
+    'Café name',
+    'The Extraordinarily Long-Named Neighborhood Roastery and Bakehouse on the Hill'
+  );
+  await typeText(
+    page,
+    'Coffee',
+    'Anaerobic natural Gesha from Huila, brewed as a double flat white with oat milk'
+  );
+  await typeText(page, 'Notes', 'Jasmine, peach and bergamot, with a long finish. '.repeat(12));
+  await press(page, '3 stars', 'radio');
+  await press(page, 'Save review');
+  await page.getByText('Review saved').waitFor({ state: 'hidden' });
+}
+
 defineScreens([
   { name: 'reviews-empty', path: '/reviews' },
   { name: 'reviews-list', path: '/reviews', scenario },
@@ -17,6 +34,7 @@ defineScreens([
       await page.getByText('Photo missing').waitFor();
     },
   },
+  { name: 'reviews-long-names', path: '/reviews/new', prepare: saveLongReview },
   { name: 'review-detail', path: '/reviews/review-1', scenario },
   { name: 'review-detail-four-photos', path: '/reviews/review-2', scenario },
   { name: 'review-detail-no-photos', path: '/reviews/review-3', scenario },
@@ -50,6 +68,15 @@ defineScreens([
   { name: 'review-share', path: '/reviews/review-1/share', scenario },
   { name: 'review-share-four-photos', path: '/reviews/review-2/share', scenario },
   { name: 'review-share-no-photos', path: '/reviews/review-3/share', scenario },
+  {
+    name: 'review-share-long-names',
+    path: '/reviews/new',
+    async prepare(page) {
+      await saveLongReview(page);
+      await press(page, /^The Extraordinarily/);
+      await press(page, 'Share');
+    },
+  },
   { name: 'exam-form', path: '/exam' },
   { name: 'exam-form-invalid', path: '/exam', prepare: (page) => press(page, 'Send request') },
   { name: 'exam-requests-empty', path: '/exam/requests' },

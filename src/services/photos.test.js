@@ -7,7 +7,7 @@ import {
   launchImageLibraryAsync,
 } from '../../test/mocks/expoImagePicker';
 import { readImage } from '../../test/mocks/imageFiles';
-import { listFiles } from '../../test/mocks/memoryDisk';
+import { listFiles, setAvailableBytes } from '../../test/mocks/memoryDisk';
 import { photos } from './photos';
 
 function importFromLibrary(images, maxCount = 4) {
@@ -45,6 +45,14 @@ test('keeps the other photos when one cannot be decoded', async () => {
   const result = await importFromLibrary([{}, CAMERA_IMAGE]);
 
   expect(result).toEqual({ fileNames: [expect.any(String)], failure: 'storeFailed' });
+});
+
+test('reports a full disk and leaves no file', async () => {
+  launchCameraAsync.mockResolvedValue(createPickerResult([{ width: 800, height: 600 }]));
+  setAvailableBytes(0);
+
+  expect((await photos.importPhotos('camera', 4)).failure).toBe('storeFailed');
+  expect(listFiles()).toEqual([]);
 });
 
 test('reports no failure when the picker is canceled', async () => {

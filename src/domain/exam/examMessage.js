@@ -4,9 +4,9 @@ import { parseLocalDate } from '../dates/localDate';
 import { getContactMethod } from './examForm';
 
 /** "9 March 2027 to 23 March 2027", or one date if the window is one day. */
-export function formatWindow({ windowFrom, windowTo }) {
+export function formatWindow({ windowFrom, windowTo }, formatDate = formatLongDate) {
   return [...new Set([windowFrom, windowTo])]
-    .map((localDate) => formatLongDate(parseLocalDate(localDate)))
+    .map((localDate) => formatDate(parseLocalDate(localDate)))
     .join(' to ');
 }
 

@@ -1,3 +1,4 @@
+import { formatShortDate } from '../dates/formatDate';
 import { createExamSummary, formatWindow } from './examMessage';
 
 test('summarizes the whole email, with its recipient', () => {
@@ -26,4 +27,10 @@ Thank you.`);
 
 test('formats a one-day window as one date', () => {
   expect(formatWindow({ windowFrom: '2027-03-14', windowTo: '2027-03-14' })).toBe('14 March 2027');
+});
+
+test('formats a window with the given date formatter', () => {
+  const request = { windowFrom: '2027-03-14', windowTo: '2027-04-02' };
+
+  expect(formatWindow(request, formatShortDate)).toBe('14 Mar to 2 Apr');
 });

@@ -7,8 +7,8 @@ import { setWindowFrom } from '../../domain/exam/examForm';
 import { DateField } from './DateField';
 
 const CONTACT_OPTIONS = [
-  { value: 'email', label: 'By email' },
-  { value: 'phone', label: 'By phone' },
+  { value: 'email', label: 'Email me' },
+  { value: 'phone', label: 'Call me' },
 ];
 
 const CONTACT_FIELD_PROPS = {

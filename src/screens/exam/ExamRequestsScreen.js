@@ -2,6 +2,7 @@ import { IconButton } from '../../components/IconButton';
 import { Notice } from '../../components/Notice';
 import { RecordList } from '../../components/RecordList';
 import { Screen } from '../../components/screen/Screen';
+import { formatShortDate } from '../../domain/dates/formatDate';
 import { hasWindowStartPassed } from '../../domain/exam/examForm';
 import { formatWindow } from '../../domain/exam/examMessage';
 import { useSaveAction } from '../../hooks/useSaveAction';
@@ -27,7 +28,7 @@ export function ExamRequestsScreen({ navigation }) {
     return {
       icon,
       title: request.city,
-      subtitle: `${label} · ${formatWindow(request)}`,
+      subtitle: `${label} · ${formatWindow(request, formatShortDate)}`,
       onPress: () => openRequest(request),
       action: request.status === 'draft' && (
         <IconButton
@@ -49,7 +50,7 @@ export function ExamRequestsScreen({ navigation }) {
       <RecordList
         model={examRequestModel}
         header={
-          <Notice message="The provider confirms each request with you directly. Demitasse takes no payment for exams." />
+          <Notice message="The provider confirms with you directly. Demitasse takes no payment for exams." />
         }
         emptyState={{
           icon: 'ribbon',

@@ -75,10 +75,10 @@ export function ExamScreen({ navigation, params }) {
       }
     >
       <HeroCard>
-        <AppText variant="title">Show a trainer what you can do</AppText>
+        <AppText variant="title">The proctored exam</AppText>
         <AppText variant="small" color="textMuted">
-          Ask for a proctored exam by email. The provider confirms your slot with you directly, and
-          Demitasse takes no payment for exams.
+          Show a trainer what you can do. Ask for a slot by email, and the provider confirms it with
+          you directly. Demitasse takes no payment for exams.
         </AppText>
       </HeroCard>
       <ExamFields

@@ -10,7 +10,7 @@ import { STATUS_DISPLAY } from './requestDisplay';
 function getTextByState({ at, contact }) {
   return {
     sent: {
-      title: 'Your request is on its way',
+      title: 'Over to the provider',
       message: `You sent it on ${formatLongDate(at)}. The provider confirms with you directly, at ${contact}. Demitasse takes no payment for exams.`,
     },
     ready: {

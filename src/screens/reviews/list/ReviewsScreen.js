@@ -52,7 +52,7 @@ export function ReviewsScreen({ navigation }) {
           <EmptyState
             icon="star"
             title="No reviews yet"
-            message="Rate the coffees you drink out, and remember the ones worth going back for."
+            message="Rate the coffees you drink out, and remember the best ones."
             actionLabel="Write a review"
             onAction={openEditor}
           />
