@@ -7,7 +7,7 @@ import { File, Paths } from './expoFileSystem';
 /** Writes `image` to a new JPEG file in the cache directory `directoryName`. Returns its URI. */
 export function writeCachedImage(directoryName, image) {
   const file = new File(Paths.cache, directoryName, `${randomUUID()}.jpg`);
-  file.create({ intermediates: true });
+  file.parentDirectory.create({ idempotent: true });
   file.write(JSON.stringify(image));
   return file.uri;
 }
