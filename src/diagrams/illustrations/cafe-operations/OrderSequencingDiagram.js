@@ -1,0 +1,159 @@
+import { useState } from 'react';
+import { Circle, G, Path } from 'react-native-svg';
+
+import { MATERIALS } from '../../../constants/materials';
+import { Canvas } from '../../Canvas';
+import { DragPoint } from '../../controls/DragPoint';
+import { getStage } from '../../controls/SequenceScrubber';
+import { Diagram } from '../../Diagram';
+import { Cup } from '../../parts/Cup';
+import { getJugLevelY, Jug } from '../../parts/Jug';
+import { mapRange } from '../../svg/interpolation';
+import { Label } from '../../svg/Label';
+import { createCirclesPath, createScatter } from '../../svg/paths';
+import {
+  createSchedule,
+  POUR_SECONDS,
+  SEQUENCES,
+  SHOT_SECONDS,
+  STEAM_START_RANGE,
+} from './drinkSchedule';
+import { DrinkTimeline, getTimeX, STEAM_START_REGION } from './DrinkTimeline';
+
+const SHELF_Y = 84;
+const ACCEPTABLE_WAIT_SECONDS = 5;
+const FASTEST_SECONDS = SHOT_SECONDS + POUR_SECONDS;
+const DIAL_SECONDS = 75;
+const DIAL_RADIUS = 27;
+const BUBBLES = createScatter(30, 12);
+
+function Status({ x, name, text, isLate }) {
+  return (
+    <G>
+      <Label x={x} y={100} isStrong color="text">
+        {name}
+      </Label>
+      <Label x={x} y={117} color={isLate ? 'danger' : 'success'}>
+        {text}
+      </Label>
+    </G>
+  );
+}
+
+function WaitStatus({ x, name, waitSeconds }) {
+  const isLate = waitSeconds > ACCEPTABLE_WAIT_SECONDS;
+  return (
+    <Status x={x} name={name} isLate={isLate} text={isLate ? `waits ${waitSeconds} s` : 'fresh'} />
+  );
+}
+
+function WaitingShot({ waitSeconds }) {
+  const layers = [
+    { colors: [MATERIALS.coffee, MATERIALS.espresso], fraction: 0.5 },
+    {
+      colors: [MATERIALS.crema, MATERIALS.cremaDark],
+      fraction: mapRange(waitSeconds, [0, 25], [0.26, 0.05]),
+    },
+  ];
+  return <Cup x={48} y={SHELF_Y} width={66} height={54} layers={layers} />;
+}
+
+function WaitingMilk({ waitSeconds }) {
+  const separation = mapRange(waitSeconds, [ACCEPTABLE_WAIT_SECONDS, 30], [0, 1]);
+  const foamDepth = 0.04 + separation * 0.32;
+  const milkLevel = 0.76 - foamDepth;
+  const bubbles = BUBBLES.map(({ x, y, size }) => ({
+    x: (x - 0.5) * 86,
+    y: getJugLevelY(milkLevel + foamDepth * (0.1 + y * 0.8)),
+    radius: separation * (2 + size * 4),
+  }));
+  return (
+    <Jug
+      transform={`translate(146 ${SHELF_Y}) scale(0.58)`}
+      isCutaway
+      milkLevel={milkLevel}
+      foamDepth={foamDepth}
+    >
+      <Path
+        d={createCirclesPath(bubbles)}
+        fill={MATERIALS.milk}
+        stroke={MATERIALS.crema}
+        strokeWidth={1.2}
+      />
+    </Jug>
+  );
+}
+
+function Stopwatch({ totalSeconds }) {
+  const circumference = 2 * Math.PI * DIAL_RADIUS;
+  const getDash = (seconds) => [(circumference * seconds) / DIAL_SECONDS, circumference];
+  return (
+    <G transform="translate(254 49)">
+      <Path
+        d="M0-34v-8M-7-43H7M24-25l5-5"
+        stroke={MATERIALS.steelDark}
+        strokeWidth={5}
+        strokeLinecap="round"
+      />
+      <Circle r={33} fill={MATERIALS.porcelain} stroke={MATERIALS.steelDark} strokeWidth={4} />
+      <G transform="rotate(-90)" fill="none" strokeWidth={6}>
+        <Circle r={DIAL_RADIUS} stroke={MATERIALS.heat} strokeDasharray={getDash(totalSeconds)} />
+        <Circle
+          r={DIAL_RADIUS}
+          stroke={MATERIALS.leafLight}
+          strokeDasharray={getDash(FASTEST_SECONDS)}
+        />
+      </G>
+      <Label x={0} y={0} size={17} isStrong color={MATERIALS.ink}>{`${totalSeconds} s`}</Label>
+    </G>
+  );
+}
+
+export default function OrderSequencingDiagram() {
+  const [steamStart, setSteamStart] = useState(-20);
+  const schedule = createSchedule(steamStart);
+  const sequence = getStage(SEQUENCES, steamStart);
+  const lostSeconds = schedule.totalSeconds - FASTEST_SECONDS;
+
+  function handleMove({ fraction }) {
+    setSteamStart(
+      Math.round(mapRange(fraction, [0, 1], [STEAM_START_RANGE.min, STEAM_START_RANGE.max]))
+    );
+  }
+
+  return (
+    <Diagram
+      hint="Drag the start of steaming"
+      caption={sequence}
+      note="Illustrative times, with the puck already prepared."
+    >
+      <Canvas
+        height={216}
+        description="An espresso, a jug of milk and a stopwatch above the timeline of one latte"
+        overlay={
+          <DragPoint
+            label="Start of steaming"
+            valueText={`${sequence.title}, ${schedule.totalSeconds} seconds in all`}
+            x={getTimeX(steamStart)}
+            y={STEAM_START_REGION.from.y}
+            region={STEAM_START_REGION}
+            onMove={handleMove}
+          />
+        }
+      >
+        <WaitingShot waitSeconds={schedule.shotWaitSeconds} />
+        <WaitStatus x={48} name="Espresso" waitSeconds={schedule.shotWaitSeconds} />
+        <WaitingMilk waitSeconds={schedule.milkWaitSeconds} />
+        <WaitStatus x={146} name="Milk" waitSeconds={schedule.milkWaitSeconds} />
+        <Stopwatch totalSeconds={schedule.totalSeconds} />
+        <Status
+          x={254}
+          name="Latte"
+          isLate={lostSeconds > 0}
+          text={lostSeconds > 0 ? `${lostSeconds} s lost` : 'no time lost'}
+        />
+        <DrinkTimeline schedule={schedule} />
+      </Canvas>
+    </Diagram>
+  );
+}
