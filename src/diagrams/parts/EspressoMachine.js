@@ -11,12 +11,13 @@ const DEGREES_PER_BAR = 20;
 const ZERO_BAR_DEGREES = -120;
 
 function WarmingCups() {
-  return [34, 66, 98].map((x) => (
+  return [24, 60, 96].map((x) => (
     <Path
       key={x}
-      d={`M${x} 20c0-9 3-14 8-15v-2h10v2c5 1 8 6 8 15z`}
-      fill={MATERIALS.porcelain}
-      stroke={MATERIALS.porcelainEdge}
+      d={`M${x} 5h22v2h3c6 0 5 8-1 8h-4q-2 4-5 5h-8c-5-2-7-8-7-15zm22 4-1 4h3c3 0 3-4 0-4z`}
+      fillRule="evenodd"
+      fill={MATERIALS.porcelainShade}
+      stroke={MATERIALS.glassEdge}
       strokeWidth={1.2}
       strokeLinejoin="round"
     />
