@@ -1,0 +1,118 @@
+import { useState } from 'react';
+import { G, Path } from 'react-native-svg';
+
+import { SegmentedControl } from '../../../components/SegmentedControl';
+import { MATERIALS } from '../../../constants/materials';
+import { Canvas } from '../../Canvas';
+import { TapTargets } from '../../controls/TapTargets';
+import { Diagram } from '../../Diagram';
+import { createEspressoLayers, Cup } from '../../parts/Cup';
+import { Label } from '../../svg/Label';
+import { Tag } from '../../svg/Tag';
+import { HeadProfile } from './HeadProfile';
+import { SENSES } from './senses';
+
+const TAG = { x: 46, firstY: 22, width: 90, height: 32, pitch: 43 };
+const HEAD_OFFSET = 'translate(12 0)';
+const COFFEE_LAYERS = createEspressoLayers(0.8);
+const SIP_PATH =
+  'M137 155C146 146 166 142 180 148C186 151 190 156 192 161C178 149 152 149 137 155Z';
+const NOSE_CLIP_PATH = 'M126 110 92 122q-4 2-2 6t6 3l33-12q4-2 3-6t-6-3z';
+
+const NOSE_OPTIONS = [
+  { value: false, label: 'Nose open' },
+  { value: true, label: 'Nose pinched' },
+];
+
+const TARGETS = SENSES.map(({ id, label }, index) => ({
+  id,
+  label,
+  x: TAG.x,
+  y: TAG.firstY + index * TAG.pitch,
+  width: TAG.width,
+  height: TAG.pitch,
+}));
+
+const HEAD_TARGETS = [
+  { id: 'sniff', label: 'Nostrils', x: 146, y: 108, width: 72, height: 50 },
+  { id: 'taste', label: 'Tongue', x: 168, y: 166, width: 72, height: 56 },
+  { id: 'retronasal', label: 'Back of the throat', x: 228, y: 142, width: 48, height: 90 },
+];
+
+function Signal({ signal: { aromaPath, receptorPath, nervePath, perception, hasSip } }) {
+  return (
+    <G strokeLinecap="round">
+      {hasSip ? <Path d={SIP_PATH} fill={MATERIALS.espresso} stroke={MATERIALS.crema} /> : null}
+      {aromaPath ? (
+        <G fill="none">
+          <Path d={aromaPath} stroke={MATERIALS.crema} strokeOpacity={0.45} strokeWidth={9} />
+          <Path d={aromaPath} stroke={MATERIALS.honey} strokeWidth={4.5} strokeDasharray="0.1 8" />
+        </G>
+      ) : null}
+      {receptorPath ? (
+        <G fill="none">
+          <Path d={nervePath} stroke={MATERIALS.ink} strokeWidth={1.6} strokeDasharray="3 4" />
+          <Path d={receptorPath} stroke={MATERIALS.honey} strokeWidth={5} />
+        </G>
+      ) : null}
+      <Label x={210} y={60} size={15} color={MATERIALS.ink} isStrong>
+        {perception}
+      </Label>
+    </G>
+  );
+}
+
+export default function TasteAromaMouthfeelDiagram() {
+  const [senseId, setSenseId] = useState('retronasal');
+  const [isNosePinched, setIsNosePinched] = useState(false);
+  const sense = SENSES.find(({ id }) => id === senseId);
+  const signal = isNosePinched ? { ...sense.open, ...sense.pinched } : sense.open;
+
+  return (
+    <Diagram hint="Tap a path" caption={signal}>
+      <Canvas
+        height={240}
+        description="A head in section beside a cup, showing the nose, mouth and throat"
+        overlay={
+          <>
+            <TapTargets targets={TARGETS} selectedId={senseId} onSelect={setSenseId} />
+            <TapTargets targets={HEAD_TARGETS} selectedId={senseId} onSelect={setSenseId} />
+          </>
+        }
+      >
+        <Cup x={66} y={236} width={66} height={46} layers={COFFEE_LAYERS} />
+        <G transform={HEAD_OFFSET}>
+          <HeadProfile />
+          <Signal signal={signal} />
+          {isNosePinched ? (
+            <G>
+              <Path d={NOSE_CLIP_PATH} fill={MATERIALS.woodLight} stroke={MATERIALS.woodDark} />
+              <Path
+                d="M93 126.5 130 114M107 117l3 9"
+                stroke={MATERIALS.woodDark}
+                strokeWidth={1.5}
+              />
+            </G>
+          ) : null}
+        </G>
+        {TARGETS.map(({ id, label, x, y }) => (
+          <Tag
+            key={id}
+            x={x}
+            y={y}
+            width={TAG.width}
+            height={TAG.height}
+            label={label}
+            isSelected={id === senseId}
+          />
+        ))}
+      </Canvas>
+      <SegmentedControl
+        label="Nose"
+        options={NOSE_OPTIONS}
+        value={isNosePinched}
+        onChange={setIsNosePinched}
+      />
+    </Diagram>
+  );
+}
