@@ -18,6 +18,7 @@ import { Label } from '../../svg/Label';
 import { createCirclesPath } from '../../svg/paths';
 import { Shaded } from '../../svg/Shaded';
 import { Burner } from './Burner';
+import { Readout } from './Readout';
 import { RoastAxes } from './RoastAxes';
 import { createProbePath, createRoastChart, createTimePath, formatMinutes } from './roastChart';
 
@@ -150,19 +151,6 @@ function Curve({ roast }) {
   );
 }
 
-function Readout({ x, label, value }) {
-  return (
-    <G>
-      <Label x={x} y={228}>
-        {label}
-      </Label>
-      <Label x={x} y={249} size={19} color="text" isStrong>
-        {value}
-      </Label>
-    </G>
-  );
-}
-
 export default function RoastCurvesDiagram() {
   const [heatPercent, setHeatPercent] = useState(INITIAL_HEAT_PERCENT);
   const roast = createRoast(heatPercent);
@@ -177,9 +165,14 @@ export default function RoastCurvesDiagram() {
         <RoastAxes chart={CHART} />
         <Curve roast={roast} />
         <Burner x={33} y={256} flameCount={3} flameHeight={heatPercent * 0.36} />
-        <Readout x={108} label="First crack" value={formatMinutes(roast.firstCrackMin)} />
-        <Readout x={178} label="Drop" value={formatMinutes(roast.dropMin)} />
-        <Readout x={254} label="Development" value={`${Math.round(roast.developmentPercent)}%`} />
+        <Readout x={108} y={228} label="First crack" value={formatMinutes(roast.firstCrackMin)} />
+        <Readout x={178} y={228} label="Drop" value={formatMinutes(roast.dropMin)} />
+        <Readout
+          x={254}
+          y={228}
+          label="Development"
+          value={`${Math.round(roast.developmentPercent)}%`}
+        />
       </Canvas>
       <ParameterSlider
         label="Burner"

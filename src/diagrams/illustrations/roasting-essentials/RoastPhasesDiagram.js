@@ -9,6 +9,7 @@ import { getStage, SequenceScrubber } from '../../controls/SequenceScrubber';
 import { Diagram } from '../../Diagram';
 import { Label } from '../../svg/Label';
 import { Shaded } from '../../svg/Shaded';
+import { Readout } from './Readout';
 import { RoastAxes } from './RoastAxes';
 import { createProbePath, createRoastChart, formatMinutes } from './roastChart';
 import { RoastingBean } from './RoastingBean';
@@ -48,19 +49,6 @@ const PhaseBands = memo(function PhaseBands() {
   ));
 });
 
-function Readout({ y, label, value, size }) {
-  return (
-    <G>
-      <Label x={176} y={y} anchor="start">
-        {label}
-      </Label>
-      <Label x={176} y={y + 20} anchor="start" size={size} color="text" isStrong>
-        {value}
-      </Label>
-    </G>
-  );
-}
-
 export default function RoastPhasesDiagram() {
   const { colors } = useTheme();
   const [progress, setProgress] = useState(0.15);
@@ -90,13 +78,22 @@ export default function RoastPhasesDiagram() {
           <RoastingBean elapsedMin={elapsedMin} stageId={stage.id} />
         </G>
         <Readout
+          x={176}
           y={22}
+          anchor="start"
           label={isCooling ? 'Dropped at' : 'Time'}
           value={formatMinutes(elapsedMin)}
           size={21}
         />
-        <Readout y={72} label="Probe" value={`${Math.round(temperatureC)} °C`} size={21} />
-        <Readout y={122} label="Smells of" value={stage.smell} size={14} />
+        <Readout
+          x={176}
+          y={72}
+          anchor="start"
+          label="Probe"
+          value={`${Math.round(temperatureC)} °C`}
+          size={21}
+        />
+        <Readout x={176} y={122} anchor="start" label="Smells of" value={stage.smell} size={14} />
         <PhaseBands />
         <RoastAxes chart={CHART} />
         <Path
