@@ -1,21 +1,10 @@
 import { press } from '../support/app';
-import { solveTicket } from '../support/drills';
+import { setElapsedTime, solveTicket, startDrill } from '../support/drills';
 import { defineScreens } from './defineScreens';
 
-const START_TIME_MS = Date.now();
 const STEAMING = { path: '/tools/steaming', billing: 'monthly' };
 const RUSH = { path: '/tools/rush', billing: 'monthly' };
 const SAMPLES = { billing: 'monthly', scenario: 'courseInProgress' };
-
-// The drills read only `Date.now()`, so fixing it holds them at one moment while timers keep running.
-function setElapsedTime(page, elapsedMs) {
-  return page.clock.setFixedTime(START_TIME_MS + elapsedMs);
-}
-
-async function startDrill(page, buttonName) {
-  await setElapsedTime(page, 0);
-  await press(page, buttonName);
-}
 
 /** `presses` maps each button's name to its elapsed time. */
 async function playSteaming(page, presses, endMs) {

@@ -4,8 +4,20 @@ import { RUSH_DRINKS, STEPS } from '../../src/domain/rush/menu';
 import { findShortestMoves } from '../../test/rushPlayer';
 import { press } from './app';
 
+const START_TIME_MS = Date.now();
+
 const findId = (itemsById, predicate) =>
   Object.keys(itemsById).find((id) => predicate(itemsById[id]));
+
+// The drills read only `Date.now()`, so fixing it holds them at one moment while timers keep running.
+export function setElapsedTime(page, elapsedMs) {
+  return page.clock.setFixedTime(START_TIME_MS + elapsedMs);
+}
+
+export async function startDrill(page, buttonName) {
+  await setElapsedTime(page, 0);
+  await press(page, buttonName);
+}
 
 export function getCards(page) {
   return page.getByRole('slider');
@@ -22,19 +34,14 @@ export async function readMoves(page) {
   return findShortestMoves(drinkId, stepIds);
 }
 
-/** Presses the card at `fromIndex` and moves it to `toIndex`, without releasing it. */
-export async function holdCard(page, { fromIndex, toIndex }) {
+export async function dragCard(page, { stepId, fromIndex, toIndex }) {
   const card = getCards(page).nth(fromIndex);
   await card.hover();
   const { x, y, width, height } = await card.boundingBox();
   await page.mouse.down();
   await page.mouse.move(x + width / 2, y + height * (0.5 + toIndex - fromIndex), { steps: 8 });
-}
-
-export async function dragCard(page, move) {
-  await holdCard(page, move);
   await page.mouse.up();
-  await expect(getCards(page).nth(move.toIndex)).toHaveAccessibleName(STEPS[move.stepId].label);
+  await expect(getCards(page).nth(toIndex)).toHaveAccessibleName(STEPS[stepId].label);
 }
 
 /** Drags the active ticket into order and serves it. */

@@ -37,9 +37,12 @@ export function findBestResult(results, variantKey) {
   return candidates.sort(compareBestFirst)[0] ?? null;
 }
 
-/** Returns true when `result` is the best of its variant in `results` and scores above 0. */
+/** Returns true when `result` is the best of its variant in `results` and earns a star. */
 export function isPersonalBest(result, results) {
-  return result.score > 0 && findBestResult(results, getVariantKey(result))?.id === result.id;
+  return (
+    getStarCount(result.score) > 0 &&
+    findBestResult(results, getVariantKey(result))?.id === result.id
+  );
 }
 
 /** Keeps the latest `MAX_HISTORY_LENGTH` results and the best result of each variant. */

@@ -24,7 +24,7 @@ export function getSteamDurationMs(temperatureC) {
 /** Returns the band of `temperatureC`: its `label` on a thermometer and its `feel` to the hand. */
 export function getTemperatureBand(temperatureC) {
   if (temperatureC < 20) return { id: 'cold', label: 'Cold', feel: 'Cold' };
-  if (temperatureC < STRETCH_LIMIT_C) return { id: 'cool', label: 'Warming', feel: 'Lukewarm' };
+  if (temperatureC < STRETCH_LIMIT_C) return { id: 'cool', label: 'Warming', feel: 'Tepid' };
   if (temperatureC < TARGET_BAND_C.min) return { id: 'warm', label: 'Nearly there', feel: 'Warm' };
   if (temperatureC <= TARGET_BAND_C.max) return { id: 'target', label: 'Sweet spot', feel: 'Hot' };
   if (temperatureC < SCALDING_LIMIT_C) return { id: 'hot', label: 'Too hot', feel: 'Too hot' };

@@ -58,7 +58,7 @@ export function DrillIntro({ title, tool, variantKey, tagline, drawing, steps, f
               <AppText variant="overline" color="accent">
                 No score yet
               </AppText>
-              <AppText variant="title">{tagline}</AppText>
+              <AppText variant="heading">{tagline}</AppText>
             </>
           )}
         </View>

@@ -1,32 +1,25 @@
-import { useEffect, useEffectEvent } from 'react';
-import {
-  cancelAnimation,
-  Easing,
-  ReduceMotion,
-  useSharedValue,
-  withTiming,
-} from 'react-native-reanimated';
+import { useCallback, useEffect } from 'react';
+import { useFrameCallback, useSharedValue } from 'react-native-reanimated';
 
 import { getElapsedMs } from '../../domain/drills/clock';
 
-/** Returns a shared value that follows a running drill's elapsed time, up to `durationMs`. */
-export function useAnimatedClock(state, durationMs) {
-  const clockMs = useSharedValue(state.elapsedMs);
-  const readElapsedMs = useEffectEvent(() => getElapsedMs(state, Date.now()));
+/**
+ * Returns a shared value with a running drill's elapsed time. The UI thread derives it from the
+ * same device clock as the score, so what the player sees cannot drift from what is graded.
+ */
+export function useAnimatedClock({ elapsedMs, updatedAtMs }) {
+  const reading = useSharedValue({ elapsedMs, updatedAtMs });
+  const clockMs = useSharedValue(elapsedMs);
 
   useEffect(() => {
-    const elapsedMs = readElapsedMs();
-    clockMs.set(elapsedMs);
-    clockMs.set(
-      withTiming(durationMs, {
-        duration: Math.max(0, durationMs - elapsedMs),
-        easing: Easing.linear,
-        // Reduce Motion would jump to the end, and the clock carries information.
-        reduceMotion: ReduceMotion.Never,
-      })
-    );
-    return () => cancelAnimation(clockMs);
-  }, [clockMs, durationMs]);
+    reading.set({ elapsedMs, updatedAtMs });
+  }, [reading, elapsedMs, updatedAtMs]);
+
+  const updateClock = useCallback(() => {
+    'worklet';
+    clockMs.set(getElapsedMs(reading.get(), Date.now()));
+  }, [clockMs, reading]);
+  useFrameCallback(updateClock);
 
   return clockMs;
 }

@@ -2,7 +2,8 @@ import { useWindowDimensions } from 'react-native';
 
 const COMPACT_HEIGHT = 640;
 
-/** Returns true when the window is too short for a drill's full layout. */
+/** Returns true when the window, at the current text size, is too short for a drill's full layout. */
 export function useIsCompact() {
-  return useWindowDimensions().height < COMPACT_HEIGHT;
+  const { height, fontScale } = useWindowDimensions();
+  return height / fontScale < COMPACT_HEIGHT;
 }

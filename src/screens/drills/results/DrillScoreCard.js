@@ -1,3 +1,4 @@
+import { AppText } from '../../../components/AppText';
 import { Pill } from '../../../components/Pill';
 import { ScoreCard } from '../../../components/ScoreCard';
 import { getNextStarScore, getStarCount, isPersonalBest } from '../../../domain/drills/results';
@@ -15,12 +16,15 @@ export function DrillScoreCard({ result, titles, message }) {
   return (
     <ScoreCard
       score={result.score}
-      detail={nextStarScore === null ? 'out of 100' : `next star at ${nextStarScore}`}
+      detail="of 100"
       title={titles[starCount]}
       message={message}
       isSuccess={starCount >= SUCCESS_STAR_COUNT}
     >
       <Stars score={result.score} size={26} />
+      {nextStarScore !== null && (
+        <AppText variant="caption" color="textMuted">{`Next star at ${nextStarScore}`}</AppText>
+      )}
       {isPersonalBest(result, results) && (
         <Pill icon="trophy" label="Personal best" tone="accent" />
       )}

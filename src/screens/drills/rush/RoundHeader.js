@@ -15,9 +15,9 @@ const FINAL_SECONDS = 10;
 
 function Countdown({ round }) {
   const styles = useStyles();
-  const clockMs = useAnimatedClock(round, ROUND_DURATION_MS);
+  const clockMs = useAnimatedClock(round);
   const animatedStyle = useAnimatedStyle(() => ({
-    transform: [{ scaleX: 1 - clockMs.get() / ROUND_DURATION_MS }],
+    transform: [{ scaleX: Math.max(0, 1 - clockMs.get() / ROUND_DURATION_MS) }],
   }));
   const remainingSeconds = getRemainingSeconds(round);
   const isEnding = remainingSeconds <= FINAL_SECONDS;
@@ -41,7 +41,7 @@ export function RoundHeader({ round, onPause }) {
       <IconButton icon="pause" label="Pause" onPress={onPause} />
       {round.isPractice ? (
         <AppText variant="small" color="textMuted" style={styles.hint}>
-          Practice. Drag the steps into order, then serve.
+          Practice: drag, then serve.
         </AppText>
       ) : (
         <Countdown round={round} />

@@ -7,9 +7,9 @@ import { RUSH_DRINKS } from '../../../domain/rush/menu';
 import { getActiveTicket } from '../../../domain/rush/queue';
 import { getStreakLength } from '../../../domain/rush/score';
 import { useIsCompact } from '../useIsCompact';
+import { AttemptErrors } from './AttemptErrors';
 import { RoundHeader } from './RoundHeader';
 import { RoundTally } from './RoundTally';
-import { RuleCard } from './RuleCard';
 import { StepList } from './StepList';
 import { TicketRail } from './TicketRail';
 
@@ -22,16 +22,6 @@ function ClearQueue({ attempts }) {
         title="Queue clear"
         message={streakLength > 1 ? `${streakLength} clean in a row. Stay ready.` : 'Stay ready.'}
       />
-    </ScrollView>
-  );
-}
-
-function ErrorList({ ruleIds }) {
-  return (
-    <ScrollView contentContainerStyle={PAGE_CONTENT_STYLE}>
-      {ruleIds.map((ruleId) => (
-        <RuleCard key={ruleId} ruleId={ruleId} />
-      ))}
     </ScrollView>
   );
 }
@@ -65,8 +55,8 @@ export function RushBoard({ round, dispatch }) {
         isCompact={isCompact}
         onSelect={(ticketNumber) => dispatch({ type: 'select', ticketNumber })}
       />
-      {isTallyVisible && <RoundTally title={drinkName ?? 'All served'} round={round} />}
-      {failedAttempt && <ErrorList ruleIds={failedAttempt.ruleIds} />}
+      {isTallyVisible && <RoundTally title={drinkName ?? 'Morning rush'} round={round} />}
+      {failedAttempt && <AttemptErrors attempt={failedAttempt} />}
       {!failedAttempt && !ticket && <ClearQueue attempts={round.attempts} />}
       {isSequencing && (
         <StepList

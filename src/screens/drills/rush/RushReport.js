@@ -16,7 +16,7 @@ function getMessage({ servedCount, eligibleCount, errors }) {
   if (servedCount < eligibleCount) {
     return `${formatCount(eligibleCount - servedCount, 'customer')} still waiting at the bell.`;
   }
-  if (errors.length > 0) return 'You cleared the queue. Now clean up the order.';
+  if (errors.length > 0) return 'Queue cleared. Now lose the errors.';
   return 'Queue cleared, no errors. A shorter wait beats this round.';
 }
 

@@ -43,7 +43,7 @@ export function StepCard({ index, stepCount, isCompact, onLabelLayout, ...dragOp
     <GestureDetector gesture={gesture}>
       <Animated.View
         {...accessibilityProps}
-        style={[styles.slot, { height: slotHeight }, slotStyle]}
+        style={[styles.slot, { minHeight: slotHeight }, slotStyle]}
       >
         <Row
           gap={isCompact ? SPACING.sm : SPACING.md}
@@ -68,7 +68,7 @@ export function StepCard({ index, stepCount, isCompact, onLabelLayout, ...dragOp
 const useStyles = createThemedStyles((colors) => ({
   slot: { position: 'absolute', top: 0, left: 0, right: 0 },
   card: {
-    flex: 1,
+    flexGrow: 1,
     marginVertical: SPACING.xs,
     paddingLeft: SPACING.xxxl,
     paddingRight: SPACING.md,

@@ -1,8 +1,10 @@
+import { useEffect, useRef } from 'react';
 import { ScrollView, View } from 'react-native';
 import Animated, { FadeInRight } from 'react-native-reanimated';
 
 import { AppText } from '../../../components/AppText';
 import { Touchable } from '../../../components/Touchable';
+import { MATERIALS } from '../../../constants/materials';
 import { MOTION_DURATION_MS, PAGE_MARGIN, RADIUS, SPACING } from '../../../constants/theme';
 import { createThemedStyles } from '../../../context/theme';
 import { RUSH_DRINKS } from '../../../domain/rush/menu';
@@ -56,13 +58,20 @@ function EmptySlot({ isCompact }) {
 
 export function TicketRail({ round, activeNumber, isCompact, onSelect }) {
   const styles = useStyles();
+  const scrollRef = useRef(null);
   const tickets = getQueuedTickets(round);
   const getWaitSeconds = (ticket) =>
     round.isPractice ? null : Math.floor((round.elapsedMs - ticket.arrivalMs) / 1000);
 
+  // After each serve the oldest ticket is next, so it must be in view.
+  useEffect(() => {
+    scrollRef.current.scrollTo({ x: 0 });
+  }, [round.attempts]);
+
   return (
     <View role="radiogroup" aria-label="Tickets">
       <ScrollView
+        ref={scrollRef}
         horizontal
         showsHorizontalScrollIndicator={false}
         contentContainerStyle={styles.rail}
@@ -99,6 +108,6 @@ const useStyles = createThemedStyles((colors) => ({
   },
   compactTicket: { minWidth: 84, paddingVertical: SPACING.xs },
   activeTicket: { borderTopColor: colors.accent, backgroundColor: colors.text },
-  overdueTicket: { borderTopColor: colors.danger },
+  overdueTicket: { borderTopColor: MATERIALS.cherryLight },
   emptySlot: { borderTopColor: colors.border, backgroundColor: colors.surface },
 }));

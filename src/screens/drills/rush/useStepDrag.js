@@ -8,7 +8,6 @@ import { clamp } from '../../../domain/numbers/clamp';
 import { moveItem } from '../../../domain/rush/moveItem';
 
 const SETTLE_TIMING = { duration: 150 };
-const ACTIVATION_DISTANCE = 2;
 const HANDLE_AREA = { right: 0, width: 72 };
 
 /**
@@ -18,7 +17,7 @@ const HANDLE_AREA = { right: 0, width: 72 };
  */
 export function useStepDrag({ stepId, order, slotHeight, isHandleOnly, onMove }) {
   const { playSelection } = useServices().haptics;
-  const originY = useSharedValue(0);
+  const grabOffsetY = useSharedValue(0);
   const draggedY = useSharedValue(null);
   const isDragging = useDerivedValue(() => draggedY.get() !== null);
   const lift = useDerivedValue(() => withTiming(isDragging.get() ? 1 : 0, SETTLE_TIMING));
@@ -30,15 +29,21 @@ export function useStepDrag({ stepId, order, slotHeight, isHandleOnly, onMove })
     () =>
       Gesture.Pan()
         .withTestId(`drag-${stepId}`)
-        .minDistance(ACTIVATION_DISTANCE)
+        // Activating at once lifts the card on touch, and wins against the scroll view.
+        .minDistance(0)
         .hitSlop(isHandleOnly ? HANDLE_AREA : 0)
-        .onStart(() => {
-          originY.set(order.get().indexOf(stepId) * slotHeight);
-          draggedY.set(originY.get());
+        // `translationY` starts at activation, so it would lose the first stretch of a fast drag.
+        .onBegin((event) => {
+          grabOffsetY.set(event.absoluteY - order.get().indexOf(stepId) * slotHeight);
         })
+        .onStart(() => draggedY.set(order.get().indexOf(stepId) * slotHeight))
         .onUpdate((event) => {
           const stepIds = order.get();
-          const y = clamp(originY.get() + event.translationY, 0, (stepIds.length - 1) * slotHeight);
+          const y = clamp(
+            event.absoluteY - grabOffsetY.get(),
+            0,
+            (stepIds.length - 1) * slotHeight
+          );
           const toIndex = Math.round(y / slotHeight);
           draggedY.set(y);
           if (stepIds[toIndex] === stepId) return;
@@ -49,7 +54,7 @@ export function useStepDrag({ stepId, order, slotHeight, isHandleOnly, onMove })
           draggedY.set(null);
           scheduleOnRN(onMove, stepId, order.get().indexOf(stepId));
         }),
-    [stepId, order, slotHeight, isHandleOnly, onMove, playSelection, originY, draggedY]
+    [stepId, order, slotHeight, isHandleOnly, onMove, playSelection, grabOffsetY, draggedY]
   );
 
   return { gesture, offsetY, lift };

@@ -14,13 +14,17 @@ const SWIRL_PATH = 'M-32-24C-28-6 28-6 33-30M23-25l10-6 4 11';
 const VAPOR_PATH = 'M12-140q-8-10 0-20t0-20M32-138q-7-8 0-16t0-16';
 const LINE_PROPS = { fill: 'none', strokeLinecap: 'round', strokeLinejoin: 'round' };
 
-/** By the pending mark: how far the tip is below the milk's surface, and the vortex it drives. */
-const POSES = {
-  purge: { tipDepth: -76, vortex: 0, isSteaming: false },
-  steamOn: { tipDepth: 6, vortex: 0, isSteaming: false },
-  roll: { tipDepth: 4, vortex: 0.25, isSteaming: true },
-  steamOff: { tipDepth: 16, vortex: 0.8, isSteaming: true },
-  wipe: { tipDepth: -76, vortex: 0, isSteaming: false },
+// Out of the milk, the wand points away from the jug, so that a purge cannot water it down.
+const RAISED_WAND = { transform: 'translate(-66 -150) rotate(72)', length: 124 };
+const SHALLOW_WAND = { transform: 'translate(-12 -58) rotate(-12)', length: 138 };
+const DEEP_WAND = { transform: 'translate(-10 -46) rotate(-12)', length: 138 };
+
+const POSES_BY_MARK_ID = {
+  purge: { wand: RAISED_WAND, vortex: 0 },
+  steamOn: { wand: SHALLOW_WAND, vortex: 0 },
+  roll: { wand: { ...SHALLOW_WAND, isSteaming: true }, vortex: 0.25 },
+  steamOff: { wand: { ...DEEP_WAND, isSteaming: true }, vortex: 0.8 },
+  wipe: { wand: RAISED_WAND, vortex: 0 },
 };
 
 // A new seed for each degree makes the bubbles churn as the milk heats.
@@ -37,8 +41,7 @@ function createBubblesPath(temperatureC) {
 
 /** A cutaway jug and its wand in the phase before `pendingMarkId`. It fills its parent. */
 export function JugDrawing({ pendingMarkId, stretchMs, temperatureC }) {
-  const { tipDepth, vortex, isSteaming } = POSES[pendingMarkId];
-  const tipY = getJugLevelY(MILK_LEVEL) + tipDepth;
+  const { wand, vortex } = POSES_BY_MARK_ID[pendingMarkId];
 
   return (
     <View aria-hidden style={StyleSheet.absoluteFill}>
@@ -63,11 +66,7 @@ export function JugDrawing({ pendingMarkId, stretchMs, temperatureC }) {
             <Path {...LINE_PROPS} d={SWIRL_PATH} stroke={MATERIALS.cremaDark} strokeWidth={2.5} />
           )}
         </Jug>
-        <SteamWand
-          transform={`translate(-12 ${tipY}) rotate(-12)`}
-          length={196 + tipY}
-          isSteaming={isSteaming}
-        />
+        <SteamWand {...wand} />
       </Svg>
     </View>
   );

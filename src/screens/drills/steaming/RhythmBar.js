@@ -19,7 +19,7 @@ export function RhythmBar({ run }) {
   const { drinkId, mode, markTimesMs } = run;
   const pulses = useMemo(() => getPulses({ drinkId, markTimesMs }), [drinkId, markTimesMs]);
   const intensity = usePulses(run, pulses);
-  const clockMs = useAnimatedClock(run, MAX_RUN_DURATION_MS);
+  const clockMs = useAnimatedClock(run);
 
   const laneStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: PLAYHEAD_X - clockMs.get() * POINTS_PER_MS }],

@@ -14,7 +14,7 @@ import { SteamingRun } from './SteamingRun';
 const HOW_TO_STEPS = [
   {
     title: 'Tap five times, on the beat',
-    text: 'Purge, steam on, start rolling, steam off, wipe. Tap as each marker crosses the line.',
+    text: 'Purge, steam on, start rolling, steam off, wipe. Tap as each marker reaches the line.',
   },
   {
     title: 'Follow the pulses',

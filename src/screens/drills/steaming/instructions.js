@@ -17,7 +17,7 @@ export function getInstruction({ drinkId, mode, markTimesMs }) {
     },
     steamOff: {
       title: 'Roll',
-      text: isGuided ? 'Let it spin up to 60 °C.' : 'Stop two seconds after it turns hot.',
+      text: isGuided ? 'Let it spin up to 60\u00a0°C.' : 'Stop two seconds after it turns hot.',
     },
     wipe: { title: 'Clean the wand', text: 'Right away, before the milk dries.' },
   };
