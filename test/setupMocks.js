@@ -22,3 +22,4 @@ jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => {}) }));
 jest.mock('react-native-view-shot', () => ({ captureRef: jest.fn(async () => '/9j/2Q==') }));
 jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
 jest.mock('expo-print', () => require('./mocks/expoPrint'));
+jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));

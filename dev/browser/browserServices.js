@@ -2,6 +2,7 @@ import { captureRef } from 'react-native-view-shot';
 
 import { links } from '../../src/services/links';
 import { DatePicker } from './DatePicker';
+import { files } from './files';
 import { pdf } from './pdf';
 import { photos } from './photos';
 import { share } from './share';
@@ -10,6 +11,7 @@ import { textSize } from './textSize';
 /** Stand-ins for the device capabilities that a browser lacks. They override `deviceServices`. */
 export const browserServices = {
   DatePicker,
+  files,
   links: { ...links, openSettings: async () => window.alert('A phone opens Settings here.') },
   mail: { getIsAvailable: async () => false },
   pdf,

@@ -1,5 +1,6 @@
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
+import { strFromU8 } from 'fflate';
 
 import { createId } from '../../src/storage/createId';
 
@@ -34,12 +35,25 @@ export const photos = {
   // An empty data URI fails to load, as a missing file does.
   getPhotoUri: (fileName) => localStorage.getItem(KEY_PREFIX + fileName) ?? 'data:image/jpeg,',
 
+  listPhotos: () =>
+    Object.keys(localStorage)
+      .filter((key) => key.startsWith(KEY_PREFIX))
+      .map((key) => key.slice(KEY_PREFIX.length)),
+
+  async readPhoto(fileName) {
+    if (!photos.listPhotos().includes(fileName)) throw new Error(`No photo ${fileName}`);
+    return (await fetch(photos.getPhotoUri(fileName))).bytes();
+  },
+
+  async writePhoto(fileName, bytes) {
+    setPhotoUri(fileName, `data:image/jpeg;base64,${btoa(strFromU8(bytes, true))}`);
+  },
+
   deletePhotos(fileNames) {
     fileNames.forEach((fileName) => localStorage.removeItem(KEY_PREFIX + fileName));
   },
 
   deleteAllPhotos() {
-    const keys = Object.keys(localStorage).filter((key) => key.startsWith(KEY_PREFIX));
-    keys.forEach((key) => localStorage.removeItem(key));
+    photos.deletePhotos(photos.listPhotos());
   },
 };

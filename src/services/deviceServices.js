@@ -1,5 +1,6 @@
 import { clipboard } from './clipboard';
 import { DatePicker } from './DatePicker';
+import { files } from './files';
 import { haptics } from './haptics';
 import { keepAwake } from './keepAwake';
 import { links } from './links';
@@ -16,6 +17,7 @@ import { viewCapture } from './viewCapture';
 export const deviceServices = {
   clipboard,
   DatePicker,
+  files,
   haptics,
   keepAwake,
   links,

@@ -1,6 +1,8 @@
 import { Asset } from 'expo-asset';
-import { File, Paths } from 'expo-file-system';
+import { File } from 'expo-file-system';
 import * as Print from 'expo-print';
+
+import { getExportFile } from './files';
 
 export const pdf = {
   /** Returns the bundled asset `assetModule` as base64, for a data URL. */
@@ -12,7 +14,7 @@ export const pdf = {
   /** Renders `html` on pages of `pageSize` points to `fileName` in the cache. Returns its URI. */
   async createFile({ html, pageSize, fileName }) {
     const { uri } = await Print.printToFileAsync({ html, ...pageSize, textZoom: 100 });
-    const file = new File(Paths.cache, fileName);
+    const file = getExportFile(fileName);
     await new File(uri).move(file, { overwrite: true });
     return file.uri;
   },

@@ -3,6 +3,7 @@ import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 
 import { getStoredPhotoSize } from '../domain/reviews/photoRules';
+import { getExportFile } from './files';
 
 const JPEG_QUALITY = 0.8;
 const DENIED_RESULT = { fileNames: [], failure: 'permissionDenied' };
@@ -101,6 +102,22 @@ export const photos = {
   },
 
   getPhotoUri: (fileName) => new File(getPhotoDirectory(), fileName).uri,
+
+  listPhotos() {
+    const directory = getPhotoDirectory();
+    return directory.exists ? directory.list().map((file) => file.name) : [];
+  },
+
+  /** Resolves to the photo's bytes. Rejects if the file is missing. */
+  readPhoto: (fileName) => new File(getPhotoDirectory(), fileName).bytes(),
+
+  /** Writes through the cache, so that a failure cannot damage a photo of the same name. */
+  async writePhoto(fileName, bytes) {
+    const file = getExportFile('incoming-photo');
+    file.write(bytes);
+    getPhotoDirectory().create({ idempotent: true });
+    await file.move(new File(getPhotoDirectory(), fileName), { overwrite: true });
+  },
 
   deletePhotos(fileNames) {
     fileNames.forEach((fileName) => deleteFileQuietly(new File(getPhotoDirectory(), fileName)));

@@ -7,9 +7,10 @@ import { StorageError } from './StorageError';
 
 /**
  * Holds one model's data in memory. `store.status` is 'loading', 'ready', 'readFailed' or
- * 'newerVersion'; writes are refused unless it is 'ready'. `enqueueTask` serializes all I/O.
+ * 'newerVersion'; writes are refused unless it is 'ready'. `enqueueTask` serializes all I/O, and
+ * `prepareStorage` must resolve before a read.
  */
-export function createCollection(model, enqueueTask) {
+export function createCollection(model, { enqueueTask, prepareStorage }) {
   const store = createStore(() => ({
     status: 'loading',
     data: model.defaultData,
@@ -17,8 +18,8 @@ export function createCollection(model, enqueueTask) {
   }));
 
   async function readData() {
-    if (store.getState().status === 'ready') return;
     try {
+      await prepareStorage();
       const text = await AsyncStorage.getItem(model.key);
       const { data, isDamaged } = parseStoredText(model, text);
       if (isDamaged) await saveRecoveryCopy(model, text);
@@ -28,8 +29,12 @@ export function createCollection(model, enqueueTask) {
     }
   }
 
+  async function loadData() {
+    if (store.getState().status !== 'ready') await readData();
+  }
+
   async function writeData(getNextData) {
-    await readData();
+    await loadData();
     const { status, data } = store.getState();
     if (status !== 'ready') {
       throw new StorageError(status, `Cannot write key ${model.key}: its status is ${status}`);
@@ -52,7 +57,10 @@ export function createCollection(model, enqueueTask) {
     getData: () => store.getState().data,
 
     /** Reads the model once, or again after a failure. Never rejects: see `store.status`. */
-    load: () => enqueueTask(readData),
+    load: () => enqueueTask(loadData),
+
+    /** Reads the model even if it is loaded. Only for a task that is already in the queue. */
+    readData,
 
     /** Replaces the record that has the same id as `record`, or appends `record`. */
     saveRecord: (record) =>

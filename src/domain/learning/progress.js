@@ -37,3 +37,11 @@ export function summarizeCourse(modules, records, attempts) {
     isComplete: passedCount === modules.length,
   };
 }
+
+/** Returns a module summary as one sentence, for screen readers. */
+export function describeModuleProgress({ module, doneCount, bestScore, isPassed, isLocked }) {
+  const parts = [module.title, `${doneCount} of ${module.lessonIds.length} lessons`];
+  if (isPassed) parts.push(`check passed with ${bestScore}%`);
+  if (isLocked) parts.push('needs Pro');
+  return parts.join(', ');
+}

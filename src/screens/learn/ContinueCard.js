@@ -8,6 +8,7 @@ import { ProgressRing } from '../../components/ProgressRing';
 import { SPACING } from '../../constants/theme';
 import { getLesson, getModule, LESSONS } from '../../curriculum/outline';
 import { useAnimatedFraction } from '../../hooks/useAnimatedFraction';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 
 function describeStep({ type, lessonId, moduleId }) {
   if (type === 'certificate') {
@@ -37,6 +38,7 @@ function describeStep({ type, lessonId, moduleId }) {
 
 export function ContinueCard({ step, doneCount }) {
   const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
   const progress = useAnimatedFraction(doneCount / LESSONS.length);
   const { overline, title, detail, destination } = describeStep(step);
 
@@ -44,19 +46,19 @@ export function ContinueCard({ step, doneCount }) {
     <HeroCard
       aria-label={`${overline}: ${title}, ${detail}. ${doneCount} of ${LESSONS.length} lessons done`}
       onPress={() => navigation.navigate(...destination)}
-      style={styles.card}
+      style={[styles.card, !isLargeText && styles.row]}
     >
-      <ProgressRing progress={progress} size={80} strokeWidth={7}>
-        <AppText variant="readout" style={styles.count}>
+      <ProgressRing progress={progress} size={isLargeText ? 136 : 80} strokeWidth={7}>
+        <AppText variant="number">
           {doneCount}
         </AppText>
         <AppText
-          variant="readout"
+          variant="caption"
           color="textMuted"
-          style={styles.total}
+          
         >{`of ${LESSONS.length}`}</AppText>
       </ProgressRing>
-      <View style={styles.text}>
+      <View style={[styles.text, !isLargeText && styles.fill]}>
         <AppText variant="overline" color="accent">
           {overline}
         </AppText>
@@ -71,13 +73,8 @@ export function ContinueCard({ step, doneCount }) {
 }
 
 const styles = StyleSheet.create({
-  card: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.xxl,
-  },
-  count: { fontSize: 22, lineHeight: 26 },
-  total: { fontSize: 12, lineHeight: 15 },
-  text: { flex: 1, gap: 2 },
+  card: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.xxl },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  text: { gap: 2 },
+  fill: { flex: 1 },
 });

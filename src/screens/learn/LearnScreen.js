@@ -1,3 +1,4 @@
+import { CertificateRow } from '../../components/CertificateRow';
 import { ListCard } from '../../components/ListCard';
 import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/screen/Screen';
@@ -29,9 +30,8 @@ function PracticeCard({ onPress }) {
 }
 
 export function LearnScreen({ navigation }) {
-  const { moduleSummaries, doneCount, passedCount, isComplete, records } = useCourseProgress();
+  const { moduleSummaries, doneCount, passedCount, records } = useCourseProgress();
   const isPro = useIsPro();
-  const remainingChecks = formatCount(MODULES.length - passedCount, 'more check');
 
   return (
     <Screen>
@@ -54,16 +54,7 @@ export function LearnScreen({ navigation }) {
         />
       ))}
       <ListCard>
-        <ListRow
-          icon={isComplete ? 'ribbon' : 'ribbon-outline'}
-          title="Your certificate"
-          subtitle={
-            isComplete
-              ? 'Earned, and ready to share or print'
-              : `Pass ${remainingChecks} to earn it`
-          }
-          onPress={() => navigation.navigate('Certificate')}
-        />
+        <CertificateRow passedCount={passedCount} />
       </ListCard>
     </Screen>
   );

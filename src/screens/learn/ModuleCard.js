@@ -10,6 +10,8 @@ import { Photo } from '../../components/Photo';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Row } from '../../components/Row';
 import { RADIUS, SPACING } from '../../constants/theme';
+import { describeModuleProgress } from '../../domain/learning/progress';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 
 export const ModuleCard = memo(function ModuleCard({
   module,
@@ -19,22 +21,17 @@ export const ModuleCard = memo(function ModuleCard({
   isLocked,
 }) {
   const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
   const lessonCount = module.lessonIds.length;
   const progressText = `${doneCount} of ${lessonCount} lessons`;
-  const label = [
-    module.title,
-    progressText,
-    isPassed && `check passed with ${bestScore}%`,
-    isLocked && 'needs Pro',
-  ];
 
   return (
     <Card
-      aria-label={label.filter(Boolean).join(', ')}
+      aria-label={describeModuleProgress({ module, doneCount, bestScore, isPassed, isLocked })}
       onPress={() => navigation.navigate('Module', { moduleId: module.id })}
       style={styles.card}
     >
-      <Photo photoId={module.coverPhotoId} style={styles.photo} />
+      {!isLargeText && <Photo photoId={module.coverPhotoId} style={styles.photo} />}
       <View style={styles.body}>
         <AppText variant="heading" style={styles.title}>
           {module.title}
