@@ -12,7 +12,10 @@ export const files = {
     const { assets } = await DocumentPicker.getDocumentAsync({ base64: false });
     if (!assets) return null;
     const bytes = await assets[0].file.bytes();
-    return { size: bytes.length, readRange: (offset, length) => bytes.slice(offset, offset + length) };
+    return {
+      size: bytes.length,
+      readRange: (offset, length) => bytes.slice(offset, offset + length),
+    };
   },
 
   deletePickedFile() {},

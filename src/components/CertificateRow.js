@@ -11,7 +11,11 @@ export function CertificateRow({ passedCount }) {
     <ListRow
       icon={remainingCount === 0 ? 'ribbon' : 'ribbon-outline'}
       title="Your certificate"
-      subtitle={remainingCount === 0 ? 'Earned, and ready to share or print' : `Pass ${formatCount(remainingCount, 'more check')} to earn it`}
+      subtitle={
+        remainingCount === 0
+          ? 'Earned, and ready to share or print'
+          : `Pass ${formatCount(remainingCount, 'more check')} to earn it`
+      }
       onPress={() => navigation.navigate('Certificate')}
     />
   );

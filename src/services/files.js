@@ -5,7 +5,14 @@ const EXPORT_DIRECTORY_NAME = 'exports';
 
 // Where this app and the Expo modules put user content. The rest of the cache must stay: it holds
 // copies of bundled fonts, whose URIs expo-asset remembers.
-const USER_CACHE_DIRECTORY_NAMES = [EXPORT_DIRECTORY_NAME, 'captures', 'DocumentPicker', 'ImageManipulator', 'ImagePicker', 'Print'];
+const USER_CACHE_DIRECTORY_NAMES = [
+  EXPORT_DIRECTORY_NAME,
+  'captures',
+  'DocumentPicker',
+  'ImageManipulator',
+  'ImagePicker',
+  'Print',
+];
 
 /** Returns the location of `fileName` in the cache directory of files that the app shares. */
 export function getExportFile(fileName) {

@@ -47,7 +47,10 @@ export function createStorage() {
   }
 
   async function replaceData(dataByModel) {
-    const entries = [...dataByModel].map(([model, data]) => [model.key, serializeData(model, data)]);
+    const entries = [...dataByModel].map(([model, data]) => [
+      model.key,
+      serializeData(model, data),
+    ]);
     await prepareStorage();
     try {
       await writeTransaction(entries);

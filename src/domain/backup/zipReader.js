@@ -14,11 +14,15 @@ const MAX_DIRECTORY_BYTES = 8_000_000;
 const createView = (bytes) => new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
 
 function readRecord(file, offset, { signature, size }, errorCode = 'damaged') {
-  const view = offset >= 0 && offset + size <= file.size ? createView(file.readRange(offset, size)) : null;
+  const view =
+    offset >= 0 && offset + size <= file.size ? createView(file.readRange(offset, size)) : null;
   if (view?.getUint32(0, true) !== signature) {
     throw new BackupError(errorCode, `Expected signature ${signature} at offset ${offset}`);
   }
-  return { getUint16: (index) => view.getUint16(index, true), getUint32: (index) => view.getUint32(index, true) };
+  return {
+    getUint16: (index) => view.getUint16(index, true),
+    getUint32: (index) => view.getUint32(index, true),
+  };
 }
 
 function computeCrc(bytes) {
@@ -34,16 +38,25 @@ export function listZipEntries(file) {
   const endRecord = readRecord(file, file.size - END_RECORD.size, END_RECORD);
   const directorySize = endRecord.getUint32(12);
   if (directorySize > MAX_DIRECTORY_BYTES) {
-    throw new BackupError('tooLarge', `Directory of ${directorySize} bytes exceeds ${MAX_DIRECTORY_BYTES}`);
+    throw new BackupError(
+      'tooLarge',
+      `Directory of ${directorySize} bytes exceeds ${MAX_DIRECTORY_BYTES}`
+    );
   }
   const bytes = file.readRange(endRecord.getUint32(16), directorySize);
-  const directory = { size: bytes.length, readRange: (offset, length) => bytes.subarray(offset, offset + length) };
+  const directory = {
+    size: bytes.length,
+    readRange: (offset, length) => bytes.subarray(offset, offset + length),
+  };
 
   let offset = 0;
   return Array.from({ length: endRecord.getUint16(10) }, () => {
     const header = readRecord(directory, offset, DIRECTORY_HEADER);
-    const path = strFromU8(directory.readRange(offset + DIRECTORY_HEADER.size, header.getUint16(28)));
-    offset += DIRECTORY_HEADER.size + header.getUint16(28) + header.getUint16(30) + header.getUint16(32);
+    const path = strFromU8(
+      directory.readRange(offset + DIRECTORY_HEADER.size, header.getUint16(28))
+    );
+    offset +=
+      DIRECTORY_HEADER.size + header.getUint16(28) + header.getUint16(30) + header.getUint16(32);
     return {
       path,
       isDeflated: header.getUint16(10) === DEFLATE_METHOD,
@@ -58,9 +71,13 @@ export function listZipEntries(file) {
 /** Returns the bytes of `entry`, and never more than `entry.size`. Throws if its checksum fails. */
 export function readZipEntry(file, entry) {
   const header = readRecord(file, entry.headerOffset, LOCAL_HEADER);
-  const dataOffset = entry.headerOffset + LOCAL_HEADER.size + header.getUint16(26) + header.getUint16(28);
+  const dataOffset =
+    entry.headerOffset + LOCAL_HEADER.size + header.getUint16(26) + header.getUint16(28);
   const storedBytes = file.readRange(dataOffset, entry.storedSize);
-  const bytes = entry.isDeflated ? inflateSync(storedBytes, { out: new Uint8Array(entry.size) }) : storedBytes;
-  if (computeCrc(bytes) !== entry.crc) throw new BackupError('damaged', `Entry ${entry.path} fails its CRC-32`);
+  const bytes = entry.isDeflated
+    ? inflateSync(storedBytes, { out: new Uint8Array(entry.size) })
+    : storedBytes;
+  if (computeCrc(bytes) !== entry.crc)
+    throw new BackupError('damaged', `Entry ${entry.path} fails its CRC-32`);
   return bytes;
 }

@@ -15,7 +15,8 @@ export function createZipWriter(appendBytes) {
     for (const chunk of chunks.splice(0)) {
       if (chunk instanceof Error) throw chunk;
       byteCount += chunk.length;
-      if (byteCount > MAX_ARCHIVE_BYTES) throw new BackupError('tooLarge', `Archive exceeds ${MAX_ARCHIVE_BYTES} bytes`);
+      if (byteCount > MAX_ARCHIVE_BYTES)
+        throw new BackupError('tooLarge', `Archive exceeds ${MAX_ARCHIVE_BYTES} bytes`);
       appendBytes(chunk);
     }
   }

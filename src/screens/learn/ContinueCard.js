@@ -49,14 +49,8 @@ export function ContinueCard({ step, doneCount }) {
       style={[styles.card, !isLargeText && styles.row]}
     >
       <ProgressRing progress={progress} size={isLargeText ? 136 : 80} strokeWidth={7}>
-        <AppText variant="number">
-          {doneCount}
-        </AppText>
-        <AppText
-          variant="caption"
-          color="textMuted"
-          
-        >{`of ${LESSONS.length}`}</AppText>
+        <AppText variant="number">{doneCount}</AppText>
+        <AppText variant="caption" color="textMuted">{`of ${LESSONS.length}`}</AppText>
       </ProgressRing>
       <View style={[styles.text, !isLargeText && styles.fill]}>
         <AppText variant="overline" color="accent">

@@ -16,10 +16,20 @@ export function DeleteDataRow() {
   function handlePress() {
     deleteAfterConfirming({
       title: 'Delete all your data?',
-      message: "Your progress, certificate, recipes, results, reviews and photos go for good. A subscription continues until you cancel it in your store account.",
+      message:
+        'Your progress, certificate, recipes, results, reviews and photos go for good. A subscription continues until you cancel it in your store account.',
       onDelete: deleteAllData,
     });
   }
 
-  return <ListRow aria-label="Delete all my data" icon="trash-outline" title="Delete all my data" trailing={false} isDestructive onPress={handlePress} />;
+  return (
+    <ListRow
+      aria-label="Delete all my data"
+      icon="trash-outline"
+      title="Delete all my data"
+      trailing={false}
+      isDestructive
+      onPress={handlePress}
+    />
+  );
 }

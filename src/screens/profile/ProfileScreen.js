@@ -26,26 +26,50 @@ function describeExamRequests(requests) {
 
 export function ProfileScreen({ navigation }) {
   const examRequests = useModelData(examRequestModel);
-  const isProgressReadable = useModelStatuses(PROGRESS_MODELS).every((status) => status === 'ready');
+  const isProgressReadable = useModelStatuses(PROGRESS_MODELS).every(
+    (status) => status === 'ready'
+  );
 
   return (
     <Screen>
       <TabHeader overline="All on this phone" title="Profile" />
       {isProgressReadable && <ProgressSection />}
       <ListCard>
-        <ListRow icon="school-outline" title="Exam requests" subtitle={describeExamRequests(examRequests)} onPress={() => navigation.navigate('ExamRequests')} />
+        <ListRow
+          icon="school-outline"
+          title="Exam requests"
+          subtitle={describeExamRequests(examRequests)}
+          onPress={() => navigation.navigate('ExamRequests')}
+        />
       </ListCard>
       <SubscriptionSection />
       <SectionHeader title="Your data" />
       <ListCard>
-        <ListRow icon="archive-outline" title="Backup" subtitle="Export a copy, or restore one" onPress={() => navigation.navigate('Backup')} />
+        <ListRow
+          icon="archive-outline"
+          title="Backup"
+          subtitle="Export a copy, or restore one"
+          onPress={() => navigation.navigate('Backup')}
+        />
         <DeleteDataRow />
       </ListCard>
       <SectionHeader title="About" />
       <ListCard>
-        <ListRow icon="images-outline" title="Credits" onPress={() => navigation.navigate('Credits')} />
-        <ListRow icon="document-text-outline" title="Terms" onPress={() => navigation.navigate('Terms')} />
-        <ListRow icon="shield-checkmark-outline" title="Privacy" onPress={() => navigation.navigate('Privacy')} />
+        <ListRow
+          icon="images-outline"
+          title="Credits"
+          onPress={() => navigation.navigate('Credits')}
+        />
+        <ListRow
+          icon="document-text-outline"
+          title="Terms"
+          onPress={() => navigation.navigate('Terms')}
+        />
+        <ListRow
+          icon="shield-checkmark-outline"
+          title="Privacy"
+          onPress={() => navigation.navigate('Privacy')}
+        />
       </ListCard>
       <View style={styles.version}>
         <Seal size={40} />

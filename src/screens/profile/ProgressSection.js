@@ -22,7 +22,9 @@ function Statistic({ count, total, label }) {
         {count}
         <AppText color="textMuted">{` of ${total}`}</AppText>
       </AppText>
-      <AppText variant="overline" color="accent">{label}</AppText>
+      <AppText variant="overline" color="accent">
+        {label}
+      </AppText>
     </View>
   );
 }
@@ -31,9 +33,15 @@ function ModuleProgress({ summary, isLocked }) {
   const navigation = useNavigation();
   const { module, doneCount } = summary;
   return (
-    <Touchable aria-label={describeModuleProgress({ ...summary, isLocked })} onPress={() => navigation.navigate('Module', { moduleId: module.id })} style={styles.module}>
+    <Touchable
+      aria-label={describeModuleProgress({ ...summary, isLocked })}
+      onPress={() => navigation.navigate('Module', { moduleId: module.id })}
+      style={styles.module}
+    >
       <Row style={styles.moduleTitleRow}>
-        <AppText variant="small" style={styles.moduleTitle}>{module.title}</AppText>
+        <AppText variant="small" style={styles.moduleTitle}>
+          {module.title}
+        </AppText>
         <CheckBadge {...summary} isLocked={isLocked} />
       </Row>
       <ProgressBar fraction={doneCount / module.lessonIds.length} />
@@ -53,7 +61,11 @@ export function ProgressSection() {
           <Statistic count={passedCount} total={MODULES.length} label="Checks passed" />
         </Row>
         {moduleSummaries.map((summary) => (
-          <ModuleProgress key={summary.module.id} summary={summary} isLocked={summary.module.isPro && !isPro} />
+          <ModuleProgress
+            key={summary.module.id}
+            summary={summary}
+            isLocked={summary.module.isPro && !isPro}
+          />
         ))}
       </HeroCard>
       <ListCard>
@@ -67,7 +79,12 @@ const styles = StyleSheet.create({
   card: { gap: 0 },
   statistics: { marginBottom: SPACING.md },
   statistic: { flexGrow: 1 },
-  module: { minHeight: TOUCH_TARGET_SIZE, justifyContent: 'center', gap: SPACING.xs, paddingVertical: 5 },
+  module: {
+    minHeight: TOUCH_TARGET_SIZE,
+    justifyContent: 'center',
+    gap: SPACING.xs,
+    paddingVertical: 5,
+  },
   moduleTitleRow: { minHeight: 24 },
   moduleTitle: { flex: 1 },
 });

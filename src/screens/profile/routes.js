@@ -1,6 +1,6 @@
 import { PROGRESS_MODELS } from '../../hooks/useCourseProgress';
 import { examRequestModel } from '../../storage/models/examRequest';
-import { USER_MODELS } from '../../storage/userModels';
+import { BACKUP_MODELS } from '../../storage/backup/backupModels';
 
 export const profileRoutes = [
   {
@@ -15,7 +15,7 @@ export const profileRoutes = [
     name: 'Backup',
     path: 'backup',
     tabName: 'Profile',
-    models: USER_MODELS,
+    models: BACKUP_MODELS,
     getComponent: () => require('./backup/BackupScreen').BackupScreen,
   },
 ];

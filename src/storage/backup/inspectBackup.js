@@ -8,17 +8,30 @@ import { MAX_ARCHIVE_BYTES } from '../../domain/backup/zipWriter';
 import { PHOTO_FILE_NAME_PATTERN } from '../../domain/reviews/photoRules';
 import { timestampSchema } from '../defineModel';
 import { parseStoredText } from '../serialization';
-import { USER_MODELS } from '../userModels';
-import { BACKUP_FORMAT, BACKUP_VERSION, getRecordsPath, MANIFEST_PATH, PHOTO_PATH_PREFIX, yieldToUi } from './format';
+import { BACKUP_MODELS } from './backupModels';
+import {
+  BACKUP_FORMAT,
+  BACKUP_VERSION,
+  getRecordsPath,
+  MANIFEST_PATH,
+  PHOTO_PATH_PREFIX,
+  yieldToUi,
+} from './format';
 
 const MAX_PHOTO_BYTES = 10_000_000;
 
-const manifestSchema = v.object({ version: v.literal(BACKUP_VERSION), createdAt: timestampSchema, modelNames: v.array(v.string()) });
+const manifestSchema = v.object({
+  version: v.literal(BACKUP_VERSION),
+  createdAt: timestampSchema,
+  modelNames: v.array(v.string()),
+});
 
 export const getPhotoName = (entry) => entry.path.slice(PHOTO_PATH_PREFIX.length);
 
 function isPhotoEntry(entry) {
-  return entry.path.startsWith(PHOTO_PATH_PREFIX) && PHOTO_FILE_NAME_PATTERN.test(getPhotoName(entry));
+  return (
+    entry.path.startsWith(PHOTO_PATH_PREFIX) && PHOTO_FILE_NAME_PATTERN.test(getPhotoName(entry))
+  );
 }
 
 function readEntry(file, entry, maxBytes) {
@@ -36,27 +49,46 @@ function readText(file, entries, path, missingCode) {
 
 function readManifest(file, entries) {
   const manifest = JSON.parse(readText(file, entries, MANIFEST_PATH, 'foreign'));
-  if (manifest?.format !== BACKUP_FORMAT) throw new BackupError('foreign', `Manifest format is not ${BACKUP_FORMAT}`);
+  if (manifest?.format !== BACKUP_FORMAT)
+    throw new BackupError('foreign', `Manifest format is not ${BACKUP_FORMAT}`);
   if (manifest.version > BACKUP_VERSION) {
-    throw new BackupError('newerVersion', `Backup version ${manifest.version} exceeds ${BACKUP_VERSION}`);
+    throw new BackupError(
+      'newerVersion',
+      `Backup version ${manifest.version} exceeds ${BACKUP_VERSION}`
+    );
   }
   return v.parse(manifestSchema, manifest);
 }
 
 function checkPaths(entries, { modelNames }) {
-  const unknownName = modelNames.find((name) => !USER_MODELS.some((model) => model.name === name));
-  if (unknownName) throw new BackupError('newerVersion', `Backup has the unknown model ${unknownName}`);
+  const unknownName = modelNames.find(
+    (name) => !BACKUP_MODELS.some((model) => model.name === name)
+  );
+  if (unknownName)
+    throw new BackupError('newerVersion', `Backup has the unknown model ${unknownName}`);
 
-  const knownPaths = [MANIFEST_PATH, 'records/', PHOTO_PATH_PREFIX, ...USER_MODELS.map(getRecordsPath)];
-  const unexpectedEntry = entries.find((entry) => !knownPaths.includes(entry.path) && !isPhotoEntry(entry));
-  if (unexpectedEntry) throw new BackupError('unexpectedPath', `Unexpected entry ${unexpectedEntry.path}`);
+  const knownPaths = [
+    MANIFEST_PATH,
+    'records/',
+    PHOTO_PATH_PREFIX,
+    ...BACKUP_MODELS.map(getRecordsPath),
+  ];
+  const unexpectedEntry = entries.find(
+    (entry) => !knownPaths.includes(entry.path) && !isPhotoEntry(entry)
+  );
+  if (unexpectedEntry)
+    throw new BackupError('unexpectedPath', `Unexpected entry ${unexpectedEntry.path}`);
 }
 
 function readModelData(file, entries, model, { modelNames }) {
   // A backup that predates the model does not list it.
   if (!modelNames.includes(model.name)) return model.defaultData;
-  const { data, isDamaged } = parseStoredText(model, readText(file, entries, getRecordsPath(model), 'damaged'));
-  if (isDamaged) throw new BackupError('damaged', `Entry ${getRecordsPath(model)} has invalid data`);
+  const { data, isDamaged } = parseStoredText(
+    model,
+    readText(file, entries, getRecordsPath(model), 'damaged')
+  );
+  if (isDamaged)
+    throw new BackupError('damaged', `Entry ${getRecordsPath(model)} has invalid data`);
   return data;
 }
 
@@ -65,11 +97,14 @@ function readModelData(file, entries, model, { modelNames }) {
  * `restoreBackup`: `{ file, createdAt, dataByModel, photoEntries }`.
  */
 export async function inspectBackup(file, onProgress) {
-  if (file.size > MAX_ARCHIVE_BYTES) throw new BackupError('tooLarge', `File of ${file.size} bytes exceeds ${MAX_ARCHIVE_BYTES}`);
+  if (file.size > MAX_ARCHIVE_BYTES)
+    throw new BackupError('tooLarge', `File of ${file.size} bytes exceeds ${MAX_ARCHIVE_BYTES}`);
   const entries = listZipEntries(file);
   const manifest = readManifest(file, entries);
   checkPaths(entries, manifest);
-  const dataByModel = new Map(USER_MODELS.map((model) => [model, readModelData(file, entries, model, manifest)]));
+  const dataByModel = new Map(
+    BACKUP_MODELS.map((model) => [model, readModelData(file, entries, model, manifest)])
+  );
 
   const photoEntries = entries.filter(isPhotoEntry);
   for (const [index, entry] of photoEntries.entries()) {

@@ -67,7 +67,11 @@ export function BackupScreen() {
 
   const intro = backup ? describeRestore(backup) : EXPORT_INTRO;
   const columns = [{ title: 'On this phone', rows: countContents(getUserData(storage)) }];
-  if (backup) columns.push({ title: 'In the file', rows: countContents(backup.dataByModel, backup.photoEntries.length) });
+  if (backup)
+    columns.push({
+      title: 'In the file',
+      rows: countContents(backup.dataByModel, backup.photoEntries.length),
+    });
 
   const footer = (
     <>
@@ -80,8 +84,12 @@ export function BackupScreen() {
     <Screen title="Backup" footer={footer}>
       <HeroCard>
         <IconBadge name={intro.icon} />
-        <AppText variant="title" role="heading">{intro.title}</AppText>
-        <AppText variant="small" color="textMuted">{intro.text}</AppText>
+        <AppText variant="title" role="heading">
+          {intro.title}
+        </AppText>
+        <AppText variant="small" color="textMuted">
+          {intro.text}
+        </AppText>
       </HeroCard>
       <ContentsTable columns={columns} />
     </Screen>

@@ -9,18 +9,40 @@ export function ContentsTable({ columns }) {
   return (
     <ListCard>
       <Row aria-hidden style={styles.row}>
-        <AppText variant="captionStrong" color="accent" style={styles.label}>Contents</AppText>
+        <AppText variant="captionStrong" color="accent" style={styles.label}>
+          Contents
+        </AppText>
         {columns.map(({ title }) => (
-          <AppText key={title} variant="captionStrong" color="accent" align="right" style={styles.cell}>{title}</AppText>
+          <AppText
+            key={title}
+            variant="captionStrong"
+            color="accent"
+            align="right"
+            style={styles.cell}
+          >
+            {title}
+          </AppText>
         ))}
       </Row>
       {columns[0].rows.map(({ label }, rowIndex) => {
-        const countTexts = columns.map(({ title, rows }) => `${rows[rowIndex].count} ${title.toLowerCase()}`);
+        const countTexts = columns.map(
+          ({ title, rows }) => `${rows[rowIndex].count} ${title.toLowerCase()}`
+        );
         return (
-          <Row key={label} accessible role="group" aria-label={`${label}: ${countTexts.join(', ')}`} style={styles.row}>
-            <AppText variant="small" style={styles.label}>{label}</AppText>
+          <Row
+            key={label}
+            accessible
+            role="group"
+            aria-label={`${label}: ${countTexts.join(', ')}`}
+            style={styles.row}
+          >
+            <AppText variant="small" style={styles.label}>
+              {label}
+            </AppText>
             {columns.map(({ title, rows }) => (
-              <AppText key={title} variant="smallStrong" align="right" style={styles.cell}>{rows[rowIndex].count}</AppText>
+              <AppText key={title} variant="smallStrong" align="right" style={styles.cell}>
+                {rows[rowIndex].count}
+              </AppText>
             ))}
           </Row>
         );

@@ -6,7 +6,10 @@ const CATEGORIES = [
   { label: 'Certificate', modelNames: ['certificate'] },
   { label: 'Recipes and shots', modelNames: ['recipe', 'shotRecord'] },
   { label: 'Cuppings', modelNames: ['cuppingSession'] },
-  { label: 'Pro tool records', modelNames: ['blend', 'drillResult', 'extractionCalc', 'waterTest'] },
+  {
+    label: 'Pro tool records',
+    modelNames: ['blend', 'drillResult', 'extractionCalc', 'waterTest'],
+  },
   { label: 'Exam requests', modelNames: ['examRequest'] },
   { label: 'Reviews', modelNames: ['review'] },
 ];
@@ -19,7 +22,9 @@ function countRecords([model, data]) {
 /** Returns `[{ label, count }]` for the Map `dataByModel`. */
 export function countContents(dataByModel, photoCount = getPhotoNames(dataByModel).length) {
   const rows = CATEGORIES.map(({ label, modelNames }) => {
-    const counts = [...dataByModel].filter(([model]) => modelNames.includes(model.name)).map(countRecords);
+    const counts = [...dataByModel]
+      .filter(([model]) => modelNames.includes(model.name))
+      .map(countRecords);
     return { label, count: counts.reduce((total, count) => total + count, 0) };
   });
   return [...rows, { label: 'Photos', count: photoCount }];

@@ -7,7 +7,11 @@ import { exportBackup } from '../../../storage/backup/exportBackup';
 import { inspectBackup } from '../../../storage/backup/inspectBackup';
 import { restoreBackup } from '../../../storage/backup/restoreBackup';
 
-const SHARE_OPTIONS = { mimeType: 'application/zip', UTI: 'public.zip-archive', dialogTitle: 'Save your backup' };
+const SHARE_OPTIONS = {
+  mimeType: 'application/zip',
+  UTI: 'public.zip-archive',
+  dialogTitle: 'Save your backup',
+};
 
 const REFUSALS_BY_CODE = {
   foreign: "That file isn't a Demitasse backup.",
@@ -26,11 +30,13 @@ const EXPORT_TASK = {
 };
 const INSPECT_TASK = {
   label: 'Checking the file…',
-  getErrorMessage: ({ code }) => `${REFUSALS_BY_CODE[code] ?? "We couldn't read that file."} Nothing was changed.`,
+  getErrorMessage: ({ code }) =>
+    `${REFUSALS_BY_CODE[code] ?? "We couldn't read that file."} Nothing was changed.`,
 };
 const RESTORE_TASK = {
   label: 'Restoring…',
-  getErrorMessage: () => "We couldn't restore the backup, so your data is as it was. Free up some space and try again.",
+  getErrorMessage: () =>
+    "We couldn't restore the backup, so your data is as it was. Free up some space and try again.",
 };
 
 /** `progress` is `{ label, fraction }` while a task runs. `backup` is a validated, picked file. */
@@ -60,7 +66,9 @@ export function useBackup() {
       const { uri, missingPhotoCount } = await exportBackup(services, reportProgress);
       reportProgress(1);
       if (missingPhotoCount > 0) {
-        setNotice({ message: `The backup has everything except ${formatCount(missingPhotoCount, 'photo')} that we couldn't find.` });
+        setNotice({
+          message: `The backup has everything except ${formatCount(missingPhotoCount, 'photo')} that we couldn't find.`,
+        });
       }
       await services.share.shareFile(uri, SHARE_OPTIONS);
     });
