@@ -3,13 +3,13 @@ import { Circle, G, Path } from 'react-native-svg';
 import { MATERIALS } from '../../../constants/materials';
 import { Clip } from '../../svg/Clip';
 import { createCirclesPath, createLinePath, createScatter } from '../../svg/paths';
+import { getSpiralPoint } from '../../svg/spiral';
 import { calculateFinesShare } from './grindModel';
 
 const RADIUS = 54;
 const DISH_PATH = createCirclesPath([{ x: 0, y: 0, radius: RADIUS }]);
 const UNITS_PER_UM = 0.009;
 const MIN_PARTICLE_RADIUS = 0.7;
-const GOLDEN_ANGLE = 2.39996;
 const CORNER_COUNT = 6;
 const MAX_PARTICLE_COUNT = 220;
 const DOTS_PER_FINES_SHARE = 1150;
@@ -26,16 +26,13 @@ function createParticles(peakUm) {
   const pitch = Math.max(meanRadius * 1.32, RADIUS / Math.sqrt(MAX_PARTICLE_COUNT));
   const count = Math.ceil(((RADIUS + meanRadius) / pitch) ** 2);
   return PARTICLES.slice(0, count).map((particle, index) => {
-    const distance = pitch * Math.sqrt(index + particle.x);
+    const center = getSpiralPoint(index, pitch);
     const radius = meanRadius * (0.6 + particle.size ** 2 * 0.95);
     return Array.from({ length: CORNER_COUNT }, (_, cornerIndex) => {
       const angle = ((cornerIndex + particle.y) * 2 * Math.PI) / CORNER_COUNT;
       const cornerRadius =
         radius * (0.7 + 0.5 * PARTICLES[(index + cornerIndex * 7) % MAX_PARTICLE_COUNT].y);
-      return [
-        distance * Math.cos(index * GOLDEN_ANGLE) + cornerRadius * Math.cos(angle),
-        distance * Math.sin(index * GOLDEN_ANGLE) + cornerRadius * Math.sin(angle),
-      ];
+      return [center.x + cornerRadius * Math.cos(angle), center.y + cornerRadius * Math.sin(angle)];
     });
   });
 }

@@ -3,8 +3,6 @@ import { Circle, G, Path, Rect } from 'react-native-svg';
 
 import { MATERIALS } from '../../../constants/materials';
 import { useTheme } from '../../../context/theme';
-import { convertValue } from '../../../domain/converter/conversion';
-import { formatFixed } from '../../../domain/numbers/decimal';
 import { Canvas } from '../../Canvas';
 import { DragPoint } from '../../controls/DragPoint';
 import { getStage } from '../../controls/SequenceScrubber';
@@ -12,6 +10,7 @@ import { Diagram } from '../../Diagram';
 import { mapColor, mapRange } from '../../svg/interpolation';
 import { Label } from '../../svg/Label';
 import { Reading } from '../../svg/Reading';
+import { formatTemperature } from '../milk-science/formatTemperature';
 import { SandwichSample } from './SandwichSample';
 
 const COLD_LIMIT_C = 5;
@@ -131,12 +130,7 @@ export default function FoodAndWorkplaceSafetyDiagram() {
   const [temperatureC, setTemperatureC] = useState(22);
   const band = getStage(BANDS, temperatureC);
   const doublingCount = Math.round(estimateDoublingCount(temperatureC));
-  const temperatureF = convertValue({
-    value: temperatureC,
-    fromUnitId: 'celsius',
-    toUnitId: 'fahrenheit',
-  });
-  const temperatureText = `${temperatureC} °C (${formatFixed(temperatureF, 0)} °F)`;
+  const temperatureText = formatTemperature(temperatureC);
 
   return (
     <Diagram

@@ -5,13 +5,12 @@ import { useTheme } from '../../../context/theme';
 import { mapRange } from '../../svg/interpolation';
 import { createLinePath, createScatter } from '../../svg/paths';
 import { Shaded } from '../../svg/Shaded';
+import { getSpiralPoint } from '../../svg/spiral';
 
 const LENS = { x: 0, y: -108, radius: 48 };
-const GOLDEN_ANGLE = 2.39996;
 const CELL_PITCH = 5.2;
 const CELL_SEGMENTS = createScatter(64, 8).map((cell, index) => {
-  const x = CELL_PITCH * Math.sqrt(index) * Math.cos(index * GOLDEN_ANGLE);
-  const y = CELL_PITCH * Math.sqrt(index) * Math.sin(index * GOLDEN_ANGLE);
+  const { x, y } = getSpiralPoint(index, CELL_PITCH);
   const offsetX = 2.4 * Math.cos(cell.size * Math.PI);
   const offsetY = 2.4 * Math.sin(cell.size * Math.PI);
   return createLinePath([
