@@ -124,8 +124,8 @@ function StyleMarks({ currentStyle }) {
           strokeWidth={isCurrent ? 2 : 1}
           strokeDasharray="3 3"
         />
-        <Label x={192} y={y} anchor="start" size={14} color={color} isStrong={isCurrent}>
-          {`1:${index + 1}  ${style.name}`}
+        <Label x={190} y={y} anchor="start" size={14} color={color} isStrong={isCurrent}>
+          {`${style.name}, 1:${index + 1}`}
         </Label>
       </G>
     );

@@ -1,5 +1,5 @@
-import { useState } from 'react';
-import { G, Path } from 'react-native-svg';
+import { memo, useState } from 'react';
+import { Circle, G, Path } from 'react-native-svg';
 
 import { MATERIALS } from '../../../constants/materials';
 import { classifyShotTime } from '../../../domain/shots/shotTime';
@@ -39,6 +39,19 @@ const CAPTIONS = {
   },
 };
 
+const Equipment = memo(function Equipment() {
+  return (
+    <G>
+      <Portafilter x={CUP.x} y={33} scale={0.95} isBottomless>
+        <GroundsLayer x={-28} y={6} width={56} height={18} />
+      </Portafilter>
+      <Cup {...CUP} layers={createEspressoLayers(CUP_FILL)} />
+      <Path d="M92 12 178 43M116 108 180 53" stroke={MATERIALS.steelDark} strokeDasharray="3 3" />
+      <Circle cx={178} cy={48} r={5} fill="none" stroke={MATERIALS.milk} strokeWidth={1.5} />
+    </G>
+  );
+});
+
 export default function GrindAndFlowDiagram() {
   const [setting, setSetting] = useState(20);
   const coarseness = setting / MAX_SETTING;
@@ -63,18 +76,7 @@ export default function GrindAndFlowDiagram() {
           endY={getCupLevelY(CUP, CUP_FILL)}
           flow={coarseness}
         />
-        <Portafilter x={CUP.x} y={33} scale={0.95} isBottomless>
-          <GroundsLayer x={-28} y={6} width={56} height={18} />
-        </Portafilter>
-        <Cup {...CUP} layers={createEspressoLayers(CUP_FILL)} />
-        <G fill="none" stroke={MATERIALS.steelDark}>
-          <Path d="M92 12 178 43M116 108 180 53" strokeDasharray="3 3" />
-          <Path
-            d="M178 43a5 5 0 1 1 0 10a5 5 0 1 1 0-10"
-            stroke={MATERIALS.milk}
-            strokeWidth={1.5}
-          />
-        </G>
+        <Equipment />
         <ParticleLens x={68} y={68} coarseness={coarseness} />
         <ShotStopwatch x={68} y={196} seconds={seconds} />
       </Canvas>

@@ -101,7 +101,7 @@ export default function MachineAndGrinderDiagram() {
     <Diagram
       hint="Tap a part to run it"
       caption={part}
-      note="Simplified: one boiler stands for both circuits."
+      note="Simplified: many machines have two boilers."
     >
       <Canvas
         height={242}
