@@ -60,5 +60,3 @@ export async function setAppState(state) {
   await act(async () => AppState.emitChange(state));
   await settleApp();
 }
-
-export { failWrites, readStoredData } from './storage';

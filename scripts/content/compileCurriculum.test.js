@@ -21,6 +21,7 @@ test.each([
   ['no photograph', /photoIds: .*/, 'photoIds: []', 'photoIds: Expected at least 1'],
   ['an unknown photograph', /photoIds: .*/, 'photoIds: [moon]', 'photoIds: Unknown id moon'],
   ['no diagram', /diagramIds: .*/, 'diagramIds: []', 'diagramIds: Expected at least 1'],
+  ['an unknown diagram', /diagramIds: .*/, 'diagramIds: [moon]', 'diagramIds: Unknown id moon'],
   ['no diagram marker', '<!-- diagram -->', '', '# Basics: Expected one <!-- diagram -->'],
   ['an unknown tool', 'references:', 'toolIds: [oven]\nreferences:', 'toolIds.0: Invalid type'],
   [

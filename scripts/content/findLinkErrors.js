@@ -24,7 +24,7 @@ function findLessonErrors(lesson, { modules, photos, diagrams }) {
   const module = modules.find(({ id }) => id === lesson.moduleId);
   const errors = [
     ...findUnknownIds(lesson.photoIds, photos, `${lesson.filePath}: photoIds`),
-    // TRANSITION ...findUnknownIds(lesson.diagramIds, diagrams, `${lesson.filePath}: diagramIds`),
+    ...findUnknownIds(lesson.diagramIds, diagrams, `${lesson.filePath}: diagramIds`),
   ];
   if (!module?.lessonIds.includes(lesson.id)) {
     errors.push(`${lesson.filePath}: Not in the lessonIds of module ${lesson.moduleId}`);

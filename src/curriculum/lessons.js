@@ -7,5 +7,5 @@ export function loadLesson(lessonId) {
 }
 
 export function loadDiagram(diagramId) {
-  return diagramLoaders[diagramId]?.().default; // TRANSITION
+  return diagramLoaders[diagramId]().default;
 }

@@ -1,49 +1,61 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
+import { loadAsync } from 'expo-font';
 import { createElement } from 'react';
 
+import { FONT_ASSETS } from '../constants/fonts';
 import { ServicesContext } from '../context/services';
 import { loadDiagram, loadLesson } from '../curriculum/lessons';
 import { LESSONS } from '../curriculum/outline';
 import { deviceServices } from '../services/deviceServices';
 
 const DIAGRAM_IDS = LESSONS.flatMap((lesson) => loadLesson(lesson.id).diagramIds);
-// Enough swipes to cross the whole range of an adjustable control.
-const SWIPE_COUNT = 10;
+// Enough swipes to move an adjustable control from either end to its middle.
+const SWIPE_COUNT = 5;
 
-function findByTestId(node, testId) {
-  if (node.props?.testID === testId) return node;
-  return (node.children ?? []).map((child) => findByTestId(child, testId)).find(Boolean);
+function serializeElement(testId) {
+  const elements = screen
+    .getByTestId(testId)
+    .findAll((element) => typeof element.type === 'string');
+  const getOwnProps = ({ props: { children, ...props } }) => [
+    props,
+    [children].flat().filter((child) => typeof child === 'string'),
+  ];
+  return JSON.stringify(elements.map(getOwnProps), (_, value) =>
+    Number.isNaN(value) ? 'NaN' : value
+  );
 }
 
 function takeSnapshot() {
-  const tree = screen.toJSON();
-  const serialize = (testId) =>
-    JSON.stringify(findByTestId(tree, testId), (_, value) => (Number.isNaN(value) ? 'NaN' : value));
-  return { drawing: serialize('diagram-drawing'), caption: serialize('diagram-caption') };
+  return {
+    drawing: serializeElement('diagram-drawing'),
+    caption: serializeElement('diagram-caption'),
+  };
+}
+
+function swipeControl(control, actionName) {
+  for (let swipeIndex = 0; swipeIndex < SWIPE_COUNT; swipeIndex += 1) {
+    fireEvent(control, 'accessibilityAction', { nativeEvent: { actionName } });
+  }
 }
 
 /** Uses every control as a screen reader does, and returns a snapshot of each state reached. */
 function operateControls() {
   const snapshots = [takeSnapshot()];
-  for (const role of ['adjustable', 'radio', 'button']) {
-    const actionNames =
-      role === 'adjustable'
-        ? ['increment', 'decrement'].flatMap((name) => Array(SWIPE_COUNT).fill(name))
-        : ['press'];
-    const controlCount = screen.queryAllByRole(role).length;
-    for (let controlIndex = 0; controlIndex < controlCount; controlIndex += 1) {
-      for (const actionName of actionNames) {
-        // A press can replace the controls, as a choice of reply does.
-        const control = screen.queryAllByRole(role)[controlIndex];
-        if (!control) break;
-        if (actionName === 'press') fireEvent.press(control);
-        else fireEvent(control, 'accessibilityAction', { nativeEvent: { actionName } });
-        snapshots.push(takeSnapshot());
-      }
+  for (const control of screen.queryAllByRole('adjustable')) {
+    for (const actionName of ['increment', 'decrement', 'decrement']) {
+      swipeControl(control, actionName);
+      snapshots.push(takeSnapshot());
     }
+  }
+  // A press can replace the controls, and Testing Library ignores a press on an unmounted one.
+  for (const control of screen.queryAllByRole(/^(radio|button)$/)) {
+    fireEvent.press(control);
+    snapshots.push(takeSnapshot());
   }
   return snapshots;
 }
+
+beforeAll(() => loadAsync(FONT_ASSETS));
 
 const countDistinct = (snapshots, part) =>
   new Set(snapshots.map((snapshot) => snapshot[part])).size;

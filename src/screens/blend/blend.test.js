@@ -1,7 +1,8 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 import { ScrollView } from 'react-native';
 
-import { press, readStoredData, renderApp, settleApp, typeText } from '../../../test/renderApp';
+import { press, renderApp, settleApp, typeText } from '../../../test/renderApp';
+import { readStoredData } from '../../../test/storage';
 import { selectOption } from '../../../test/selectOption';
 
 const BLEND = {

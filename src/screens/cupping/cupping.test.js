@@ -1,13 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import {
-  failWrites,
-  press,
-  readStoredData,
-  renderApp,
-  settleApp,
-  typeText,
-} from '../../../test/renderApp';
+import { press, renderApp, settleApp, typeText } from '../../../test/renderApp';
+import { failWrites, readStoredData } from '../../../test/storage';
 import { createScores, CUPPING_ATTRIBUTES } from '../../domain/cupping/cuppingScore';
 
 const path = '/tools/cupping';

@@ -3,7 +3,8 @@ import * as Clipboard from 'expo-clipboard';
 import * as MailComposer from 'expo-mail-composer';
 import { Platform } from 'react-native';
 
-import { failWrites, press, readStoredData, renderApp, typeText } from '../../../test/renderApp';
+import { press, renderApp, typeText } from '../../../test/renderApp';
+import { failWrites, readStoredData } from '../../../test/storage';
 
 const DRAFT = {
   id: 'exam-1',

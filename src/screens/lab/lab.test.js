@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { press, readStoredData, renderApp, typeText } from '../../../test/renderApp';
+import { press, renderApp, typeText } from '../../../test/renderApp';
+import { readStoredData } from '../../../test/storage';
 
 const path = '/tools/lab';
 

@@ -39,7 +39,7 @@ export function BasicsTier({ lesson }) {
       <LessonMarkdown text={introText} />
       {lesson.diagramIds.map((diagramId, index) => (
         <Fragment key={diagramId}>
-          {loadDiagram(diagramId) && createElement(loadDiagram(diagramId)) /* TRANSITION */}
+          {createElement(loadDiagram(diagramId))}
           <LessonMarkdown text={followingTexts[index]} />
         </Fragment>
       ))}

@@ -6,7 +6,8 @@ import { captureRef } from 'react-native-view-shot';
 
 import { createReviewRecord } from '../../../test/createReviewRecord';
 import { listFiles } from '../../../test/mocks/memoryDisk';
-import { advanceTime, failWrites, press, readStoredData, renderApp } from '../../../test/renderApp';
+import { advanceTime, press, renderApp } from '../../../test/renderApp';
+import { failWrites, readStoredData } from '../../../test/storage';
 import { createDraft } from '../../domain/reviews/draft';
 import { photos } from '../../services/photos';
 

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { advanceTime, failWrites, press, renderApp, setAppState } from '../../../test/renderApp';
+import { advanceTime, press, renderApp, setAppState } from '../../../test/renderApp';
+import { failWrites } from '../../../test/storage';
 import * as iconModule from '../../components/Icon';
 
 const path = '/tools/timer';

@@ -2,13 +2,8 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
-import {
-  advanceTime,
-  press,
-  readStoredData,
-  renderApp,
-  setAppState,
-} from '../../../../test/renderApp';
+import { advanceTime, press, renderApp, setAppState } from '../../../../test/renderApp';
+import { readStoredData } from '../../../../test/storage';
 
 // Dealing has its own property tests. Fixed tickets let these tests name their cards.
 jest.mock('../../../domain/rush/tickets', () => {

@@ -1,13 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import {
-  advanceTime,
-  failWrites,
-  press,
-  readStoredData,
-  renderApp,
-  setAppState,
-} from '../../../../test/renderApp';
+import { advanceTime, press, renderApp, setAppState } from '../../../../test/renderApp';
+import { failWrites, readStoredData } from '../../../../test/storage';
 import { createDrillSamples } from '../../../../dev/samples/drills';
 
 const PATH = '/tools/steaming';

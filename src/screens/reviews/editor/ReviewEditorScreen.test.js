@@ -3,14 +3,8 @@ import { screen } from '@testing-library/react-native';
 import { createReviewRecord } from '../../../../test/createReviewRecord';
 import * as picker from '../../../../test/mocks/expoImagePicker';
 import { listFiles } from '../../../../test/mocks/memoryDisk';
-import {
-  failWrites,
-  press,
-  readStoredData,
-  renderApp,
-  settleApp,
-  typeText,
-} from '../../../../test/renderApp';
+import { press, renderApp, settleApp, typeText } from '../../../../test/renderApp';
+import { failWrites, readStoredData } from '../../../../test/storage';
 import { photos } from '../../../services/photos';
 
 async function fillNewReview(options) {
