@@ -35,7 +35,10 @@ test('the last order arrives in the final 12 s', () => {
 
 test('a timed round includes all 10 drinks', () => {
   fc.assert(
-    fc.property(timedArbitrary, (tickets) => new Set(tickets.map((t) => t.drinkId)).size === 10)
+    fc.property(
+      timedArbitrary,
+      (tickets) => new Set(tickets.map(({ drinkId }) => drinkId)).size === 10
+    )
   );
 });
 

@@ -103,7 +103,9 @@ describe('getPulses', () => {
 describe('properties', () => {
   const drinkIdArbitrary = fc.constantFrom(...Object.keys(STEAMING_DRINKS));
   const timesArbitrary = fc.array(fc.integer({ min: 0, max: 45000 }), { maxLength: 8 });
-  const sortedTimesArbitrary = timesArbitrary.map((timesMs) => timesMs.sort((a, b) => a - b));
+  const sortedTimesArbitrary = timesArbitrary.map((timesMs) =>
+    timesMs.sort((first, second) => first - second)
+  );
   const finishedRunArbitrary = fc
     .tuple(sortedTimesArbitrary, drinkIdArbitrary)
     .map(([timesMs, drinkId]) => advanceTo(createMarkedRun(timesMs, drinkId), 51000));

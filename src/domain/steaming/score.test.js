@@ -1,4 +1,5 @@
 import { formatGrade, getAdvice } from './feedback';
+import { getFullCreditWindowsMs } from './marks';
 import { gradeMark, scoreRun } from './score';
 
 function createLatteRun(overrides) {
@@ -72,6 +73,13 @@ describe('gradeMark', () => {
 
   test('gives full credit to an offset that is displayed as the tolerance', () => {
     expect(gradeMark(createLatteRun({ roll: 12540 }), 'roll').points).toBe(30);
+  });
+});
+
+test('extends the full-credit window of steam off from 58 to 62 °C', () => {
+  expect(getFullCreditWindowsMs(createLatteRun()).steamOff).toEqual({
+    startMs: 28200,
+    endMs: 29800,
   });
 });
 

@@ -7,6 +7,7 @@ import { useServices } from '../../../context/services';
 import { pruneResults } from '../../../domain/drills/results';
 import { useCollection } from '../../../hooks/useCollection';
 import { useSaveAction } from '../../../hooks/useSaveAction';
+import { useUnsavedChangesGuard } from '../../../hooks/useUnsavedChangesGuard';
 import { createId } from '../../../storage/createId';
 import { drillResultModel } from '../../../storage/models/drillResult';
 import { DrillReport } from './DrillReport';
@@ -20,6 +21,7 @@ export function DrillDebrief({ title, outcome, onReplay, onExit }) {
   const saveAction = useSaveAction(() =>
     collection.update((results) => pruneResults([...results, result]))
   );
+  useUnsavedChangesGuard(saveAction.errorMessage !== null);
 
   const handleFinish = useEffectEvent(() => {
     saveAction.run();

@@ -42,7 +42,7 @@ export function RushScreen() {
       title="Rush simulator"
       tool="rush"
       variantKey="rush"
-      tagline="90 seconds. One queue."
+      tagline="Beat the morning rush."
       drawing={<TicketsDrawing />}
       steps={HOW_TO_STEPS}
       footer={

@@ -8,7 +8,7 @@ import { clamp } from '../../../domain/numbers/clamp';
 import { formatDecimal } from '../../../domain/numbers/decimal';
 import { formatGrade } from '../../../domain/steaming/feedback';
 import { MARKS } from '../../../domain/steaming/marks';
-import { getGradeColor } from './gradeColor';
+import { getGradeColor } from './getGradeColor';
 
 const DOT_SIZE = 14;
 

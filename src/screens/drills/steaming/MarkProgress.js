@@ -7,7 +7,7 @@ import { useTheme } from '../../../context/theme';
 import { formatGrade } from '../../../domain/steaming/feedback';
 import { MARK_IDS, MARKS } from '../../../domain/steaming/marks';
 import { gradeMark } from '../../../domain/steaming/score';
-import { getGradeColor } from './gradeColor';
+import { getGradeColor } from './getGradeColor';
 
 /** One segment for each mark, colored by its grade, above the grade of the latest. */
 export function MarkProgress({ run }) {
