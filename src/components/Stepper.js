@@ -15,12 +15,14 @@ export function Stepper({ label, onStep, style, children }) {
     <Row style={style}>
       <IconButton
         icon="remove"
+        isRepeatable
         label={`Decrease ${label.toLowerCase()}`}
         onPress={() => handleStep(-1)}
       />
       {children}
       <IconButton
         icon="add"
+        isRepeatable
         label={`Increase ${label.toLowerCase()}`}
         onPress={() => handleStep(1)}
       />

@@ -1,9 +1,27 @@
+import { useContext } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 
-/** The base of every tappable control: a Pressable with a role and pressed feedback. */
-export function Touchable({ role = 'button', style, ...props }) {
+import { TapShieldContext } from '../context/tapShield';
+
+/**
+ * The base of every tappable control: a Pressable with a role and pressed feedback. A double tap
+ * counts as one tap unless `isRepeatable`.
+ */
+export function Touchable({ role = 'button', isRepeatable = false, onPress, style, ...props }) {
+  const shieldTap = useContext(TapShieldContext);
+
+  function handlePress(event) {
+    if (!isRepeatable) shieldTap(event);
+    onPress?.(event);
+  }
+
   return (
-    <Pressable role={role} style={({ pressed }) => [style, pressed && styles.pressed]} {...props} />
+    <Pressable
+      role={role}
+      onPress={handlePress}
+      style={({ pressed }) => [style, pressed && styles.pressed]}
+      {...props}
+    />
   );
 }
 

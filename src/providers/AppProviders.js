@@ -5,6 +5,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { ErrorBoundary } from '../bootstrap/ErrorBoundary';
 import { DialogProvider } from './DialogProvider';
 import { ServicesProvider } from './ServicesProvider';
+import { TapShieldProvider } from './TapShieldProvider';
 import { ThemeProvider } from './ThemeProvider';
 
 export function AppProviders({ services, children }) {
@@ -15,7 +16,9 @@ export function AppProviders({ services, children }) {
           <ThemeProvider>
             <ServicesProvider services={services}>
               <ErrorBoundary>
-                <DialogProvider>{children}</DialogProvider>
+                <TapShieldProvider>
+                  <DialogProvider>{children}</DialogProvider>
+                </TapShieldProvider>
               </ErrorBoundary>
             </ServicesProvider>
           </ThemeProvider>

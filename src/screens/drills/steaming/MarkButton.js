@@ -25,6 +25,12 @@ export function MarkButton({ markId, onMark }) {
   }
 
   return (
-    <Button label={MARKS[markId].label} isLarge onPressIn={handlePressIn} onPress={handlePress} />
+    <Button
+      label={MARKS[markId].label}
+      isLarge
+      isRepeatable
+      onPressIn={handlePressIn}
+      onPress={handlePress}
+    />
   );
 }
