@@ -2,6 +2,7 @@ import AxeBuilder from '@axe-core/playwright';
 import { expect, test } from '@playwright/test';
 
 import { collectErrors, openApp } from '../support/app';
+import { doubleTextSize } from '../support/doubleTextSize';
 
 const LARGE_PHONE = { width: 390, height: 844 };
 const SMALL_PHONE = { width: 320, height: 568 };
@@ -15,32 +16,6 @@ const VARIANTS = [
 ];
 
 const ANIMATION_SETTLE_MS = 250;
-
-/** Runs in the page. Doubles all text but icons, drawings and readouts, as a phone's setting does. */
-async function doubleTextSize() {
-  document.documentElement.style.fontSize = '32px';
-  window.dispatchEvent(new Event('resize'));
-  await new Promise((resolve) => setTimeout(resolve, 200));
-
-  const READOUT_MIN_SIZE_PX = 40;
-  const sizes = [
-    ...document.querySelectorAll('[dir="auto"], [dir="auto"] *, input, textarea, select'),
-  ]
-    .map((element) => ({ element, style: getComputedStyle(element) }))
-    .filter(
-      ({ style }) =>
-        !/ionicons/i.test(style.fontFamily) && parseFloat(style.fontSize) < READOUT_MIN_SIZE_PX
-    )
-    .map(({ element, style }) => [
-      element,
-      parseFloat(style.fontSize),
-      parseFloat(style.lineHeight),
-    ]);
-  for (const [element, fontSize, lineHeight] of sizes) {
-    element.style.fontSize = `${fontSize * 2}px`;
-    if (lineHeight) element.style.lineHeight = `${lineHeight * 2}px`;
-  }
-}
 
 async function findSeriousViolations(page) {
   const { violations } = await new AxeBuilder({ page })
