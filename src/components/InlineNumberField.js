@@ -13,17 +13,17 @@ export function InlineNumberField(props) {
   const { prefix = '', value, unit = '', onStep } = props;
   const fontScale = useFontScale();
   const textWidth = Math.max(MIN_TEXT_WIDTH, `${prefix}${value}${unit}`.length * CHARACTER_WIDTH);
-  const flexBasis = FRAME_WIDTH + textWidth * fontScale + (onStep ? STEPPER_WIDTH : 0);
+  const width = FRAME_WIDTH + textWidth * fontScale + (onStep ? STEPPER_WIDTH : 0);
   return (
     <NumberField
       placeholder="–"
       {...props}
       minBodyWidth={textWidth}
-      style={[styles.field, { flexBasis }]}
+      style={[styles.field, { width }]}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  field: { flexGrow: 1, flexShrink: 1 },
+  field: { flexGrow: 1, maxWidth: '100%' },
 });

@@ -41,7 +41,7 @@ export function NumberField({
     <FieldFrame {...frameProps} errorMessage={errorMessage} style={style}>
       <Row canWrap>
         {leading}
-        <View style={[styles.body, { flexBasis: minBodyWidth * fontScale }]}>
+        <View style={[styles.body, { width: minBodyWidth * fontScale }]}>
           <AppText aria-hidden variant="caption" color="textMuted">
             {label}
             {note ? <AppText variant="captionStrong" color="accent">{` · ${note}`}</AppText> : null}
@@ -83,7 +83,7 @@ export function NumberField({
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  body: { flexGrow: 1, flexShrink: 1 },
+  body: { flexGrow: 1, maxWidth: '100%' },
   // The prefix has the input's own line metrics, so that the two share a baseline.
   prefix: { lineHeight: undefined, includeFontPadding: false },
   inputBox: { flexShrink: 1 },

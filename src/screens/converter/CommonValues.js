@@ -17,7 +17,7 @@ export function CommonValues({ commonValues, onSelect }) {
         <Card
           key={commonValue.label}
           onPress={() => onSelect(commonValue)}
-          style={[styles.tile, { flexBasis: TILE_MIN_WIDTH * fontScale }]}
+          style={[styles.tile, { width: TILE_MIN_WIDTH * fontScale }]}
         >
           <AppText variant="bodyStrong">{`${commonValue.value} ${UNITS[commonValue.fromUnitId].symbol}`}</AppText>
           <AppText variant="caption" color="textMuted">
@@ -33,7 +33,7 @@ const styles = StyleSheet.create({
   grid: { alignItems: 'stretch' },
   tile: {
     flexGrow: 1,
-    flexShrink: 1,
+    maxWidth: '100%',
     gap: 0,
     paddingVertical: SPACING.sm,
     borderRadius: RADIUS.inner,

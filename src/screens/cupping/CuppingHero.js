@@ -53,7 +53,7 @@ const styles = StyleSheet.create({
   grade: { backgroundColor: FIXED_COLORS.heroOverlay },
   chart: {
     flexGrow: 1,
-    flexBasis: 110,
+    width: 110,
     height: 136,
     marginVertical: -SPACING.sm,
     marginRight: -SPACING.sm,

@@ -71,6 +71,6 @@ const styles = StyleSheet.create({
   card: { gap: 0, paddingVertical: SPACING.sm },
   row: { paddingVertical: SPACING.sm },
   body: { flex: 1 },
-  label: { flexGrow: 1, flexShrink: 1, paddingRight: SPACING.sm },
+  label: { flexGrow: 1, maxWidth: '100%', paddingRight: SPACING.sm },
   number: { fontVariant: ['tabular-nums'] },
 });
