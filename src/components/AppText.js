@@ -12,10 +12,20 @@ export function AppText({ variant = 'body', color = 'text', align, style, ...pro
   return (
     <Text
       maxFontSizeMultiplier={MAX_MULTIPLIER_BY_VARIANT[variant]}
-      style={[styles[variant], { color: colors[color], textAlign: align }, style]}
+      style={[
+        styles[variant],
+        { color: colors[color], textAlign: align },
+        style,
+        props.adjustsFontSizeToFit && styles.shrinkable,
+      ]}
       {...props}
     />
   );
 }
 
-const styles = StyleSheet.create(TYPOGRAPHY);
+const styles = StyleSheet.create({
+  ...TYPOGRAPHY,
+  // A fixed line height does not shrink with the font. If it exceeds the frame by a rounding error,
+  // iOS reduces the font to its 4-point minimum.
+  shrinkable: { lineHeight: undefined, includeFontPadding: false },
+});

@@ -19,6 +19,15 @@ const RULES = {
       </AppText>
     </View>
   ),
+  // The library's own rule draws a bullet as a barely visible middle dot on iOS.
+  list_item: (node, children, [list], styles) => (
+    <View key={node.key} style={styles.listItem}>
+      <AppText variant="lesson" color="accent" style={styles.listMarker}>
+        {list.type === 'ordered_list' ? `${node.index + 1}.` : '•'}
+      </AppText>
+      <View style={styles.listContent}>{children}</View>
+    </View>
+  ),
 };
 
 export const LessonMarkdown = memo(function LessonMarkdown({ text }) {
@@ -38,11 +47,7 @@ const useStyles = createThemedStyles((colors) => ({
   strong: { fontFamily: FONTS.semibold, fontWeight: 'normal' },
   bullet_list: { gap: SPACING.sm },
   ordered_list: { gap: SPACING.sm },
-  bullet_list_icon: { marginLeft: 0, color: colors.accent, fontFamily: FONTS.semibold },
-  ordered_list_icon: {
-    marginLeft: 0,
-    color: colors.accent,
-    fontFamily: FONTS.semibold,
-    fontVariant: ['tabular-nums'],
-  },
+  listItem: { flexDirection: 'row', gap: 10 },
+  listMarker: { fontFamily: FONTS.semibold, fontVariant: ['tabular-nums'] },
+  listContent: { flex: 1 },
 }));
