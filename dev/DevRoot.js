@@ -4,6 +4,7 @@ import { Platform } from 'react-native';
 import { App } from '../App';
 import { deviceServices } from '../src/services/deviceServices';
 import { createFakeBilling } from './fakeBilling';
+import { PanelGesture } from './PanelGesture';
 import { applySettings, rememberBillingMode } from './settings';
 
 const IS_BROWSER = Platform.OS === 'web';
@@ -25,10 +26,6 @@ export function DevRoot() {
 
   useEffect(() => {
     createSession(initialSettings).then(setSession);
-    if (!IS_BROWSER) {
-      const { DevSettings } = require('react-native');
-      DevSettings.addMenuItem('Demitasse dev panel', () => setIsPanelOpen(true));
-    }
   }, []);
 
   async function handleApply(settings) {
@@ -37,7 +34,14 @@ export function DevRoot() {
   }
 
   if (!session) return null;
-  if (!isPanelOpen) return <App services={session.services} />;
+  if (!isPanelOpen) {
+    const app = <App services={session.services} />;
+    return IS_BROWSER ? (
+      app
+    ) : (
+      <PanelGesture onOpen={() => setIsPanelOpen(true)}>{app}</PanelGesture>
+    );
+  }
 
   const { DevPanel } = require('./DevPanel');
   return <DevPanel billingMode={session.billingMode} onApply={handleApply} />;
