@@ -54,6 +54,23 @@ const unsupportedProperties = [
   ),
 ].map((restriction) => ({ ...restriction, message: HERMES_MESSAGE }));
 
+// Each of these works in the browser preview and not on a phone.
+const browserOnlySyntax = [
+  {
+    selector: 'Property[key.name="flexBasis"]',
+    message: 'Yoga keeps the first flexBasis of a view and ignores updates. Use width or height.',
+  },
+  {
+    selector: 'JSXAttribute[name.name="aria-live"]',
+    message: 'iOS has no live regions. Use useAnnouncement().',
+  },
+  {
+    selector:
+      'JSXOpeningElement[name.name=/^(ActivityIndicator|Image|Picker|Slider|Svg)$/] > JSXAttribute[name.name=/^aria-(label|value)/]',
+    message: 'This component does not translate aria-* props. Use accessibilityLabel or a View.',
+  },
+];
+
 const featureZones = fs.readdirSync(path.join(__dirname, 'src/screens')).map((feature) => ({
   target: `./src/screens/${feature}`,
   from: './src/screens',
@@ -90,6 +107,7 @@ module.exports = defineConfig([
       'no-restricted-globals': ['error', '__DEV__', 'process', 'window', 'document', 'fetch'],
       'no-restricted-imports': ['error', { paths: [...deviceImports, ...oversizedImports] }],
       'no-restricted-properties': ['error', ...unsupportedProperties],
+      'no-restricted-syntax': ['error', ...browserOnlySyntax],
     },
   },
   {

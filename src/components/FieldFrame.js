@@ -2,11 +2,13 @@ import { Pressable } from 'react-native';
 
 import { RADIUS, SPACING } from '../constants/theme';
 import { createThemedStyles } from '../context/theme';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { AppText } from './AppText';
 
 /** The border and error message of an input. A tap anywhere inside calls `onPress`. */
 export function FieldFrame({ isFocused, errorMessage, onPress, style, children }) {
   const styles = useStyles();
+  useAnnouncement(errorMessage);
   return (
     <Pressable
       accessible={false}
@@ -16,7 +18,7 @@ export function FieldFrame({ isFocused, errorMessage, onPress, style, children }
     >
       {children}
       {errorMessage ? (
-        <AppText variant="caption" color="danger" role="alert" aria-live="polite">
+        <AppText variant="caption" color="danger" role="alert">
           {errorMessage}
         </AppText>
       ) : null}

@@ -1,5 +1,4 @@
-import { useEffect, useRef } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 
 import { AppText } from '../components/AppText';
 import { Card } from '../components/Card';
@@ -7,23 +6,7 @@ import { Icon } from '../components/Icon';
 import { Row } from '../components/Row';
 import { RADIUS, SPACING } from '../constants/theme';
 import { createThemedStyles } from '../context/theme';
-
-const ANNOUNCEMENT_DELAY_MS = 500;
-
-/** Reads `text` to screen reader users once it has changed and then stayed the same briefly. */
-function useAnnouncement(text) {
-  const lastTextRef = useRef(text);
-
-  useEffect(() => {
-    if (text === lastTextRef.current) return undefined;
-    lastTextRef.current = text;
-    const timeoutId = setTimeout(
-      () => AccessibilityInfo.announceForAccessibility(text),
-      ANNOUNCEMENT_DELAY_MS
-    );
-    return () => clearTimeout(timeoutId);
-  }, [text]);
-}
+import { useAnnouncement } from '../hooks/useAnnouncement';
 
 /**
  * The card around a lesson's Canvas and controls. `hint` says what to do, `caption`

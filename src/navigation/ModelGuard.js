@@ -17,7 +17,7 @@ export function ModelGuard({ models, requiredModels, children }) {
   if (statuses.includes('loading')) {
     return (
       <View style={styles.loading}>
-        <ActivityIndicator aria-label="Loading" color={colors.accent} />
+        <ActivityIndicator accessible accessibilityLabel="Loading" color={colors.accent} />
       </View>
     );
   }

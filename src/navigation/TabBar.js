@@ -1,6 +1,6 @@
 import { BottomTabBarHeightCallbackContext } from '@react-navigation/bottom-tabs';
 import { useContext } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { AppText } from '../components/AppText';
 import { Icon } from '../components/Icon';
@@ -9,6 +9,9 @@ import { SPACING } from '../constants/theme';
 import { createThemedStyles } from '../context/theme';
 import { RunningTimerBar } from '../screens/timer/RunningTimerBar';
 import { TAB_ROUTES } from './routes';
+
+// VoiceOver announces tabs only inside the iOS role 'tabbar', which Android rejects.
+const TAB_BAR_ROLE = Platform.OS === 'ios' ? 'tabbar' : 'tablist';
 
 export function TabBar({ state, navigation, insets }) {
   const styles = useStyles();
@@ -23,7 +26,11 @@ export function TabBar({ state, navigation, insets }) {
   return (
     <View onLayout={(event) => reportHeight(event.nativeEvent.layout.height)}>
       <RunningTimerBar />
-      <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+      <View
+        accessibilityRole={TAB_BAR_ROLE}
+        collapsable={false}
+        style={[styles.bar, { paddingBottom: insets.bottom }]}
+      >
         {state.routes.map((route, index) => {
           const isSelected = index === state.index;
           const { tabIcon } = TAB_ROUTES[index];

@@ -9,6 +9,7 @@ import { Screen } from '../../components/screen/Screen';
 import { SectionHeader } from '../../components/SectionHeader';
 import { TextField } from '../../components/TextField';
 import { MAX_COMPONENT_COUNT } from '../../domain/blend/blendRules';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { BeanFields } from './BeanFields';
 import { BlendHero } from './BlendHero';
 import { formatBlendSummary } from './formatBlendSummary';
@@ -20,17 +21,14 @@ export function BlendForm({ record }) {
   const form = useBlendForm(record);
   const { inputs, fields, blend } = form;
   const canAddBean = inputs.beans.length < MAX_COMPONENT_COUNT;
+  const statusText = blend ? formatBlendSummary(blend) : form.blockingMessage;
+  useAnnouncement(statusText);
 
   const footer = (
     <>
       <SaveErrorNotice action={form.saveAction} />
-      <AppText
-        variant="smallStrong"
-        color={blend ? 'text' : 'accent'}
-        align="center"
-        aria-live="polite"
-      >
-        {blend ? formatBlendSummary(blend) : form.blockingMessage}
+      <AppText variant="smallStrong" color={blend ? 'text' : 'accent'} align="center">
+        {statusText}
       </AppText>
       <SaveRecordButton form={form} isValid={blend !== null} onPress={form.saveBlend} />
     </>

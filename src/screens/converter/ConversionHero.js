@@ -7,6 +7,7 @@ import { Row } from '../../components/Row';
 import { FIXED_COLORS } from '../../constants/theme';
 import { UNITS } from '../../domain/converter/units';
 import { formatFieldText } from '../../domain/numbers/formatFieldText';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 
 const ICONS_BY_CATEGORY = {
   weight: 'scale-outline',
@@ -17,10 +18,11 @@ const ICONS_BY_CATEGORY = {
 /** `result` is null while `value` is empty or invalid. */
 export function ConversionHero({ categoryId, value, fromUnitId, toUnitId, result }) {
   const toUnit = UNITS[toUnitId];
+  useAnnouncement(result && `${result.text} ${toUnit.symbol}`);
   return (
     <HeroCard style={styles.card}>
       <Row>
-        <View accessible aria-live="polite" style={styles.fill}>
+        <View accessible style={styles.fill}>
           <AppText variant="smallStrong" color="accent">
             {result
               ? `${formatFieldText(value, '.')} ${UNITS[fromUnitId].symbol} is`

@@ -9,12 +9,10 @@ import { Stepper } from '../../components/Stepper';
 import { SPACING, TOUCH_TARGET_SIZE } from '../../constants/theme';
 import { useServices } from '../../context/services';
 import { useTheme } from '../../context/theme';
+import { getAdjustableProps } from '../../diagrams/controls/adjustable';
 import { SCORE_RANGE, snapScore } from '../../domain/cupping/cuppingScore';
 import { formatFixed } from '../../domain/numbers/decimal';
-
-function getStepIndex(score) {
-  return (score - SCORE_RANGE.min) / SCORE_RANGE.step;
-}
+import { getRangeFraction } from '../../domain/numbers/getRangeFraction';
 
 export const AttributeSlider = memo(function AttributeSlider({ attribute, score, onChange }) {
   const { colors } = useTheme();
@@ -32,6 +30,13 @@ export const AttributeSlider = memo(function AttributeSlider({ attribute, score,
     onChange(attribute.id, snapScore(score + direction * SCORE_RANGE.step));
   }
 
+  const accessibilityProps = getAdjustableProps({
+    label: attribute.label,
+    valueText: scoreText,
+    fraction: getRangeFraction(score, SCORE_RANGE),
+    handlers: { increment: () => handleStep(1), decrement: () => handleStep(-1) },
+  });
+
   return (
     <Card style={styles.card}>
       <Row>
@@ -44,25 +49,24 @@ export const AttributeSlider = memo(function AttributeSlider({ attribute, score,
         <AppText variant="number">{scoreText}</AppText>
       </Row>
       <Stepper label={attribute.label} onStep={handleStep}>
-        <Slider
-          aria-label={attribute.label}
-          // The platforms take only integers here, so the score itself goes in the text.
-          aria-valuemin={0}
-          aria-valuemax={getStepIndex(SCORE_RANGE.max)}
-          aria-valuenow={getStepIndex(score)}
-          aria-valuetext={scoreText}
-          value={score}
-          minimumValue={SCORE_RANGE.min}
-          maximumValue={SCORE_RANGE.max}
-          step={SCORE_RANGE.step}
-          onValueChange={handleSlide}
-          tapToSeek
-          thumbSize={26}
-          thumbTintColor={colors.accent}
-          minimumTrackTintColor={colors.accent}
-          maximumTrackTintColor={colors.track}
-          style={styles.slider}
-        />
+        {/* The native slider ignores aria-* props and reads its value as a percentage. */}
+        <View {...accessibilityProps} style={styles.fill}>
+          <View aria-hidden>
+            <Slider
+              value={score}
+              minimumValue={SCORE_RANGE.min}
+              maximumValue={SCORE_RANGE.max}
+              step={SCORE_RANGE.step}
+              onValueChange={handleSlide}
+              tapToSeek
+              thumbSize={26}
+              thumbTintColor={colors.accent}
+              minimumTrackTintColor={colors.accent}
+              maximumTrackTintColor={colors.track}
+              style={styles.slider}
+            />
+          </View>
+        </View>
       </Stepper>
     </Card>
   );
@@ -71,5 +75,5 @@ export const AttributeSlider = memo(function AttributeSlider({ attribute, score,
 const styles = StyleSheet.create({
   card: { gap: SPACING.xs, paddingVertical: SPACING.md },
   fill: { flex: 1 },
-  slider: { flex: 1, height: TOUCH_TARGET_SIZE },
+  slider: { height: TOUCH_TARGET_SIZE },
 });

@@ -1,4 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import Slider from '@react-native-community/slider';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 
 import { press, renderApp, settleApp, typeText } from '../../../test/renderApp';
 import { failWrites, readStoredData } from '../../../test/storage';
@@ -29,7 +30,8 @@ const LINKED_REVIEW = {
 
 async function slideAll(score) {
   for (const { label } of CUPPING_ATTRIBUTES) {
-    fireEvent(screen.getByLabelText(label), 'valueChange', score);
+    const slider = within(screen.getByLabelText(label)).UNSAFE_getByType(Slider);
+    fireEvent(slider, 'valueChange', score);
   }
   await settleApp();
 }
@@ -64,6 +66,15 @@ describe('a new session', () => {
     await press('Increase body');
 
     expect(screen.getByLabelText('Body')).toHaveAccessibilityValue({ text: '7.75' });
+  });
+
+  test('adjusts a score by a quarter point on a screen reader swipe', async () => {
+    await renderApp({ path });
+
+    const nativeEvent = { actionName: 'decrement' };
+    fireEvent(screen.getByLabelText('Body'), 'accessibilityAction', { nativeEvent });
+
+    expect(screen.getByLabelText('Body')).toHaveAccessibilityValue({ text: '7.25' });
   });
 
   test('clears the form for the next sample after a save', async () => {

@@ -13,6 +13,7 @@ import { SPACING } from '../../constants/theme';
 import { formatExtractionYield } from '../../domain/extraction/extractionYield';
 import { BREW_STYLES, getExtractionZone } from '../../domain/extraction/extractionZone';
 import { formatDecimal } from '../../domain/numbers/decimal';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 
 const CHART_HEIGHT = 230;
 const INITIAL_CHART_WIDTH = 316;
@@ -41,10 +42,11 @@ export function ExtractionCard({ brewStyle, measurement, savedBrews, onChangeBre
     brewStyle,
   };
   const legend = describeLegend(layout, ratio, savedBrews.length);
+  useAnnouncement(zone && `${formatExtractionYield(measurement.eyPct)}, ${zone.label}`);
 
   return (
     <Card style={styles.card}>
-      <View accessible aria-live="polite">
+      <View accessible>
         <AppText variant="overline" color="accent">
           Extraction yield
         </AppText>
@@ -91,5 +93,5 @@ export function ExtractionCard({ brewStyle, measurement, savedBrews, onChangeBre
 const styles = StyleSheet.create({
   card: { gap: SPACING.sm },
   readout: { rowGap: 0 },
-  zone: { flexGrow: 1, flexBasis: 132, alignItems: 'flex-end' },
+  zone: { flexGrow: 1, width: 132, alignItems: 'flex-end' },
 });

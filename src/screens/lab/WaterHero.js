@@ -8,6 +8,7 @@ import { Row } from '../../components/Row';
 import { DARK_COLORS, FIXED_COLORS } from '../../constants/theme';
 import { assessWater, formatPassCount, getWaterStatus } from '../../domain/water/waterAssessment';
 import { WATER_PARAMETERS } from '../../domain/water/waterParameters';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 
 const COLORS_BY_STATUS = {
   untested: FIXED_COLORS.heroOverlay,
@@ -27,6 +28,8 @@ function describeAssessment({ testedCount, failures }) {
 
 export function WaterHero({ values }) {
   const assessment = assessWater(values);
+  const description = describeAssessment(assessment);
+  useAnnouncement(description);
   const segments = WATER_PARAMETERS.map((parameter) => ({
     fraction: 1 / WATER_PARAMETERS.length,
     color: COLORS_BY_STATUS[getWaterStatus(parameter, values[parameter.id])],
@@ -35,7 +38,7 @@ export function WaterHero({ values }) {
   return (
     <HeroCard>
       <Row canWrap>
-        <View accessible aria-live="polite" style={styles.summary}>
+        <View accessible style={styles.summary}>
           <AppText variant="overline" color="accent">
             Your water
           </AppText>
@@ -43,7 +46,7 @@ export function WaterHero({ values }) {
             {assessment.testedCount > 0 ? formatPassCount(assessment) : 'No readings yet'}
           </AppText>
           <AppText variant="small" color="textMuted">
-            {describeAssessment(assessment)}
+            {description}
           </AppText>
         </View>
         <DonutChart segments={segments} size={88}>
@@ -55,5 +58,5 @@ export function WaterHero({ values }) {
 }
 
 const styles = StyleSheet.create({
-  summary: { flexGrow: 1, flexBasis: 140, gap: 2 },
+  summary: { flexGrow: 1, width: 140, gap: 2 },
 });

@@ -11,6 +11,7 @@ import { Screen } from '../../../components/screen/Screen';
 import { useDialogs } from '../../../context/dialogs';
 import { useServices } from '../../../context/services';
 import { formatLongDate } from '../../../domain/dates/formatDate';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useKeepAwake } from '../../../hooks/useKeepAwake';
 import { getUserData } from '../../../storage/backup/exportBackup';
 import { ContentsTable } from './ContentsTable';
@@ -34,7 +35,7 @@ function describeRestore(backup) {
 function Actions({ progress, backup, shareBackup, pickBackup, confirmRestore, cancelRestore }) {
   if (progress) {
     return (
-      <Card aria-live="polite">
+      <Card>
         <AppText variant="smallStrong">{progress.label}</AppText>
         <ProgressBar fraction={progress.fraction} />
       </Card>
@@ -62,6 +63,7 @@ export function BackupScreen() {
   const { showToast } = useDialogs();
   const state = useBackup();
   const { progress, notice, backup } = state;
+  useAnnouncement(progress?.label);
   useKeepAwake(progress !== null);
   usePreventRemove(progress !== null, () => showToast('One moment. This is still running.'));
 

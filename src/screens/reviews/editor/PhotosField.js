@@ -44,7 +44,12 @@ export function PhotosField({ fileNames, isImporting, failure, onAdd, onRemove }
     const fileName = fileNames[index];
     if (!fileName) {
       return isImporting && index === fileNames.length ? (
-        <ActivityIndicator aria-label="Adding photos" color={colors.accent} style={styles.tile} />
+        <ActivityIndicator
+          accessible
+          accessibilityLabel="Adding photos"
+          color={colors.accent}
+          style={styles.tile}
+        />
       ) : null;
     }
     return (
