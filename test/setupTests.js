@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { AppState } from 'react-native';
+import { AppState, TextInput } from 'react-native';
 
 import { resetImagePicker } from './mocks/expoImagePicker';
 import { resetDisk } from './mocks/memoryDisk';
@@ -20,6 +20,9 @@ AppState.emitChange = (state) => {
   AppState.currentState = state;
   appStateListeners.forEach((listener) => listener(state));
 };
+
+// React Native's mock of TextInput omits this method.
+TextInput.prototype.setSelection = jest.fn();
 
 beforeEach(async () => {
   jest.useFakeTimers({ now: new Date(2027, 2, 2, 9, 41) });

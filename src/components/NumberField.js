@@ -1,4 +1,4 @@
-import { TextInput, View } from 'react-native';
+import { Platform, TextInput, View } from 'react-native';
 
 import { FONTS, SPACING } from '../constants/theme';
 import { createThemedStyles } from '../context/theme';
@@ -35,7 +35,15 @@ export function NumberField({
 }) {
   const styles = useStyles();
   const fontScale = useFontScale();
-  const { frameProps, inputProps } = useFieldFocus({ onFocus, onBlur });
+  const { frameProps, inputProps } = useFieldFocus({ onFocus: handleFocus, onBlur });
+  // On Android, `selectTextOnFocus` selects again at the next layout. This input resizes with its
+  // text, so the second digit that the user typed would replace the first.
+  const isAndroid = Platform.OS === 'android';
+
+  function handleFocus() {
+    if (isAndroid) inputProps.ref.current.setSelection(0, value.length);
+    onFocus?.();
+  }
 
   return (
     <FieldFrame {...frameProps} errorMessage={errorMessage} style={style}>
@@ -61,7 +69,7 @@ export function NumberField({
                 aria-label={label}
                 value={value}
                 inputMode="decimal"
-                selectTextOnFocus
+                selectTextOnFocus={!isAndroid}
                 autoCorrect={false}
                 style={styles.input}
                 {...inputProps}
