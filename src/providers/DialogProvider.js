@@ -9,6 +9,8 @@ import { DialogsContext } from '../context/dialogs';
 function createDialogs(setDialog, setToast) {
   function openDialog(Component, props) {
     Keyboard.dismiss();
+    // Screen readers announce a native modal by themselves, but not an overlay.
+    AccessibilityInfo.announceForAccessibility(props.title);
     return new Promise((resolve) => {
       function closeDialog(result) {
         setDialog(null);
