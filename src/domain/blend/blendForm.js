@@ -4,7 +4,7 @@ import { readNumber } from '../numbers/readNumber';
 import { countCodePoints, readName } from '../text/readText';
 import { calculateShareRemainder, isShareRemainderAllowed } from './blendCost';
 import { BLEND_RULES } from './blendRules';
-import { convertToMajorUnits, convertToMinorUnits, CURRENCIES } from './money';
+import { convertToMajorUnits, convertToMinorUnits, CURRENCIES, removeCurrencyMarks } from './money';
 
 // The form's inputs are text as typed: `{ name, currency, beans, dose, margin, extras }`, where
 // each bean is `{ key, name, cost, share }`.
@@ -50,7 +50,7 @@ export function createBlendInputs(blend, decimalSeparator) {
 
 /** Like `readNumber`, with `value` in minor units of `currency`. */
 function readMoney(text, rule, currency, decimalSeparator) {
-  const field = readNumber(text, rule, decimalSeparator);
+  const field = readNumber(removeCurrencyMarks(text, currency), rule, decimalSeparator);
   if (field.value === null) return field;
   const amountMinor = convertToMinorUnits(field.value, currency);
   if (Number.isInteger(amountMinor)) return { ...field, value: amountMinor };

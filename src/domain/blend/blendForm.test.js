@@ -102,3 +102,19 @@ test('reopens any saved blend unchanged, with either decimal separator', () => {
     })
   );
 });
+
+test.each([
+  ['USD', '$20.50'],
+  ['USD', 'USD 20.50'],
+  ['EUR', '20,50 €'],
+  ['AUD', 'A$20.50'],
+  ['AUD', '$20.50'],
+])('reads a cost in %s typed as %j', (currency, cost) => {
+  expect(readInputs({ currency, firstBean: { cost } }).blend.components[0].costPerKgMinor).toBe(
+    2050
+  );
+});
+
+test('rejects a cost with the symbol of another currency', () => {
+  expect(readInputs({ firstBean: { cost: '€20' } }).blend).toBeNull();
+});

@@ -51,6 +51,14 @@ export function convertToMajorUnits(amountMinor, currency) {
   return Big(amountMinor).div(getMinorUnitsPerMajor(currency)).toNumber();
 }
 
+/** Removes the symbol or the code of `currency` from an amount as typed: "20,50 €" or "USD 20". */
+export function removeCurrencyMarks(text, currency) {
+  const { symbol } = CURRENCIES[currency];
+  // Every dollar is a plain "$" in its own country.
+  const marks = [currency, symbol, ...(symbol.endsWith('$') ? ['$'] : [])];
+  return marks.reduce((amountText, mark) => amountText.replace(mark, ''), text);
+}
+
 /** Formats `amountMinor` for display: 3600 JPY is "¥3,600". */
 export function formatMoney(amountMinor, currency) {
   const { symbol, decimalCount } = CURRENCIES[currency];
