@@ -12,7 +12,7 @@ const CONTACT_RULES = {
     message: 'Enter an email address, like name@example.com.',
   },
   phone: {
-    pattern: /^\(?\+?(?:[ ().-]*\d){7,15}$/,
+    pattern: /^\(?\+?(?:[ ()./\u2010-\u2013-]*\d){7,15}$/,
     message: 'Enter a phone number, with its area code.',
   },
 };

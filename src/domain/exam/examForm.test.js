@@ -38,7 +38,7 @@ test.each(['ana', 'ana@example', 'ana @example.com'])('rejects the email address
   expect(readValues({ email })).toBeNull();
 });
 
-test.each(['+44 (0)113 496 0000', '(503) 555-0100', '5550100'])(
+test.each(['+44 (0)113 496 0000', '(503) 555-0100', '5550100', '030/23125000'])(
   'accepts the phone number %j',
   (phone) => {
     expect(readValues({ contactMethod: 'phone', phone }).contact).toBe(phone);
@@ -47,6 +47,12 @@ test.each(['+44 (0)113 496 0000', '(503) 555-0100', '5550100'])(
 
 test.each(['12345', 'call me', 'ana@example.com'])('rejects the phone number %j', (phone) => {
   expect(readValues({ contactMethod: 'phone', phone })).toBeNull();
+});
+
+test('accepts a phone number pasted from Contacts', () => {
+  const phone = '\u202a+1 503 555\u20110100\u202c';
+
+  expect(readValues({ contactMethod: 'phone', phone }).contact).toBe('+1 503 555\u20110100');
 });
 
 test('reopens a request with its contact method', () => {

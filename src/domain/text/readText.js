@@ -1,12 +1,15 @@
 import { MAX_NAME_LENGTH, MAX_NOTES_LENGTH } from '../../constants/limits';
 
+// Zero-width spaces and direction marks. A number copied from Contacts is wrapped in the latter.
+const INVISIBLE_PATTERN = /[\u200b\u202a-\u202e\u2066-\u2069]/g;
+
 export function countCodePoints(text) {
   return Array.from(text).length;
 }
 
-/** Trims `text`, collapses its whitespace and composes its accents. */
+/** Trims `text`, collapses its whitespace, composes its accents and drops invisible marks. */
 export function normalizeLine(text) {
-  return text.normalize('NFC').replace(/\s+/g, ' ').trim();
+  return text.normalize('NFC').replace(INVISIBLE_PATTERN, '').replace(/\s+/g, ' ').trim();
 }
 
 function checkLength(value, maxLength) {
