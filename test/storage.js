@@ -51,3 +51,13 @@ export function failWritesFrom(writeIndex) {
   });
   return () => restorers.forEach((restoreMethod) => restoreMethod());
 }
+
+/** Makes only the next read of `modelName` reject. */
+export function failNextRead(modelName) {
+  const allowReads = failReads(modelName);
+  const getItem = AsyncStorage.getItem.getMockImplementation();
+  AsyncStorage.getItem.mockImplementation((key) => {
+    if (key === KEY_PREFIX + modelName) allowReads();
+    return getItem(key);
+  });
+}

@@ -24,7 +24,12 @@ export function useToolInputs(toolId, { schema, defaultInputs, getInitialInputs 
     return getInitialInputs?.(validInputs) ?? validInputs;
   });
 
-  useEffect(() => rememberInputs(collection, toolId, inputs), [collection, toolId, inputs]);
+  // After a failed read the initial inputs are only defaults, and must not replace the stored ones.
+  const [fallbackInputs] = useState(() => (collection.isReady() ? null : inputs));
+
+  useEffect(() => {
+    if (inputs !== fallbackInputs) rememberInputs(collection, toolId, inputs);
+  }, [collection, toolId, inputs, fallbackInputs]);
 
   function resetInputs() {
     setInputs(defaultInputs);

@@ -55,6 +55,7 @@ export function createCollection(model, { enqueueTask, prepareStorage }) {
     store,
     update,
     getData: () => store.getState().data,
+    isReady: () => store.getState().status === 'ready',
 
     /** Reads the model once, or again after a failure. Never rejects: see `store.status`. */
     load: () => enqueueTask(loadData),

@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { createLessonProgress } from '../../../dev/samples/course';
 import { answerCheck, answerQuestion, getVisibleQuestion } from '../../../test/learning';
 import { press, renderApp } from '../../../test/renderApp';
-import { failWrites, readStoredData } from '../../../test/storage';
+import { failNextRead, failWrites, readStoredData } from '../../../test/storage';
 import { getLesson } from '../../curriculum/outline';
 
 const CHECK_PATH = '/learn/coffee-origins/check';
@@ -73,6 +73,17 @@ test('resumes an unfinished check after a restart', async () => {
   expect(
     screen.getByRole('radio', { name: question.options[question.correctIndex] })
   ).toBeChecked();
+});
+
+test('keeps an unfinished check that cannot be read', async () => {
+  await renderCheck();
+  await answerQuestion(true);
+  await press('Next');
+  failNextRead('checkDraft');
+
+  await renderApp({ path: CHECK_PATH });
+
+  expect(await readStoredData('checkDraft')).toMatchObject([{ pageIndex: 1 }]);
 });
 
 test('keeps the answers when the result cannot be saved', async () => {

@@ -39,13 +39,16 @@ export function useCheck(moduleId) {
     openDraft(moduleId, drafts.getData(), attempts.getData())
   );
   const [isDraftStored, setIsDraftStored] = useState(true);
+  // After a failed read the blank draft must not replace a stored one that has answers.
+  const [fallbackDraft] = useState(() => (drafts.isReady() ? null : draft));
 
   useEffect(() => {
+    if (draft === fallbackDraft) return;
     drafts.saveRecord(draft).then(
       () => setIsDraftStored(true),
       () => setIsDraftStored(false)
     );
-  }, [drafts, draft]);
+  }, [drafts, draft, fallbackDraft]);
 
   // The attempt is the write that matters. If the app terminates before it, the draft resumes; if
   // after it, `canResumeDraft` rejects the leftover draft.

@@ -2,7 +2,7 @@ import Slider from '@react-native-community/slider';
 import { fireEvent, screen, within } from '@testing-library/react-native';
 
 import { press, renderApp, settleApp, typeText } from '../../../test/renderApp';
-import { failWrites, readStoredData } from '../../../test/storage';
+import { failNextRead, failWrites, readStoredData } from '../../../test/storage';
 import { createScores, CUPPING_ATTRIBUTES } from '../../domain/cupping/cuppingScore';
 
 const path = '/tools/cupping';
@@ -128,6 +128,16 @@ describe('a new session', () => {
     await renderApp({ path });
 
     expect(screen.getByLabelText('Notes')).toHaveDisplayValue('Jasmine');
+  });
+
+  test('keeps the stored draft when it cannot be read', async () => {
+    await renderApp({ path });
+    await typeText('Notes', 'Jasmine');
+    failNextRead('toolInputs');
+
+    await renderApp({ path });
+
+    expect((await readStoredData('toolInputs')).cupping.notes).toBe('Jasmine');
   });
 
   test('clears the draft when the user confirms leaving', async () => {
