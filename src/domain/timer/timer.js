@@ -86,8 +86,9 @@ export function isInProgress(timer) {
 
 export function stopTimer(timer, nowMs) {
   const currentTimer = advanceTimer(timer, nowMs);
-  if (!isInProgress(currentTimer) || currentTimer.elapsedMs < MIN_STOP_ELAPSED_MS)
-    return currentTimer;
+  const isDoubleTap =
+    currentTimer.status === 'running' && currentTimer.elapsedMs < MIN_STOP_ELAPSED_MS;
+  if (!isInProgress(currentTimer) || isDoubleTap) return currentTimer;
   return { ...currentTimer, status: 'finished', updatedAtMs: nowMs };
 }
 

@@ -94,6 +94,10 @@ describe('commands', () => {
     expect(stopTimer(espresso, 999).status).toBe('running');
   });
 
+  test('stops a shot that was paused in its first second', () => {
+    expect(stopTimer(pauseTimer(espresso, 500), 5000).status).toBe('finished');
+  });
+
   test('returns to the last recipe of a method', () => {
     const timer = loadRecipe(espresso, { method: 'v60', doseG: 15, yieldG: 250 });
 
