@@ -1,5 +1,6 @@
 import Big from 'big.js';
 
+import { formatFieldText } from '../numbers/formatFieldText';
 import { getRangeMessage, readNumber, stepNumber } from '../numbers/readNumber';
 import { BREW_METHODS } from './brewMethods';
 import { formatField, isFieldInRange, RECIPE_FIELD_IDS, RECIPE_FIELDS } from './recipeFields';
@@ -52,11 +53,15 @@ function readField(form, fieldId, decimalSeparator) {
     return { text, errorMessage, isUnreadable: errorMessage !== null };
   }
   const errorMessage = isFieldInRange(form.recipe, fieldId) ? null : getRangeMessage(rule);
-  return { text: formatField(form.recipe, fieldId), errorMessage, isUnreadable: false };
+  return {
+    text: formatFieldText(formatField(form.recipe, fieldId), decimalSeparator),
+    errorMessage,
+    isUnreadable: false,
+  };
 }
 
 /** Returns `{ fields: [{ id, text, errorMessage }], isValid }`. */
-export function readForm(form, decimalSeparator) {
+export function readForm(form, decimalSeparator = '.') {
   const fields = RECIPE_FIELD_IDS.map((id) => ({ id, ...readField(form, id, decimalSeparator) }));
   const hasUnreadableInput = fields.some((field) => field.isUnreadable);
   // A value solved from earlier input would contradict the text on the screen.

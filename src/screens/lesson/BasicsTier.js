@@ -24,7 +24,8 @@ function ToolLinks({ toolIds }) {
           trailing={
             tool.isPro && !isPro ? <Pill label="Pro" icon="lock-closed" tone="accent" /> : null
           }
-          onPress={() => navigation.navigate(tool.routeName)}
+          // Tools link to lessons too, so a tool that is already open is reused.
+          onPress={() => navigation.navigate(tool.routeName, undefined, { pop: true })}
         />
       ))}
     </ListCard>

@@ -120,3 +120,24 @@ test('deletes a shot from the log', async () => {
 
   expect(screen.getByText('No shots yet')).toBeOnTheScreen();
 });
+
+test('returns to the open timer from the lesson, instead of stacking another', async () => {
+  await logShot(20000, 'Sour');
+  await press(/The lesson that explains why/);
+  await press(/Open the brew timer/);
+
+  await press('Go back');
+
+  expect(screen.getByRole('heading', { name: 'Tools' })).toBeOnTheScreen();
+});
+
+test('steps a weight with the decimal separator of the device', async () => {
+  await renderApp({ path, services: { locale: { decimalSeparator: ',' } } });
+  await press('Start');
+  jest.setSystemTime(Date.now() + 28000);
+  await press('Stop');
+
+  await press('Increase dose');
+
+  expect(screen.getByLabelText('Dose')).toHaveDisplayValue('18,1');
+});

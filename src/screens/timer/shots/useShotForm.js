@@ -1,6 +1,8 @@
 import { useState } from 'react';
 
-import { stepNumber } from '../../../domain/numbers/readNumber';
+import { useServices } from '../../../context/services';
+import { formatFieldText } from '../../../domain/numbers/formatFieldText';
+import { stepFieldText } from '../../../domain/numbers/stepFieldText';
 import { formatField, RECIPE_FIELDS } from '../../../domain/recipe/recipeFields';
 import { readName } from '../../../domain/text/readText';
 import { useNumberReader } from '../../../hooks/useNumberReader';
@@ -9,10 +11,11 @@ const STEP_G = 0.1;
 
 /** Starts from `recipe` and `lastGrindSetting`. `values` is null until the form is complete. */
 export function useShotForm(recipe, lastGrindSetting) {
+  const { decimalSeparator } = useServices().locale;
   const readNumber = useNumberReader();
   const [initialInputs] = useState({
-    dose: formatField(recipe, 'dose'),
-    yield: formatField(recipe, 'yield'),
+    dose: formatFieldText(formatField(recipe, 'dose'), decimalSeparator),
+    yield: formatFieldText(formatField(recipe, 'yield'), decimalSeparator),
     grindSetting: lastGrindSetting,
     taste: null,
   });
@@ -40,13 +43,14 @@ export function useShotForm(recipe, lastGrindSetting) {
   }
 
   function getWeightProps(fieldId) {
-    const rule = { ...RECIPE_FIELDS[fieldId], step: STEP_G };
-    const valueG = readings[fieldId].value ?? Number(initialInputs[fieldId]);
+    const startValue = formatField(recipe, fieldId);
+    const rule = { ...RECIPE_FIELDS[fieldId], step: STEP_G, startValue };
     return {
       ...getTextProps(fieldId),
       label: rule.label,
       unit: rule.unit,
-      onStep: (direction) => setInput(fieldId, String(stepNumber(valueG, direction, rule))),
+      onStep: (direction) =>
+        setInput(fieldId, stepFieldText(inputs[fieldId], direction, rule, decimalSeparator)),
     };
   }
 
