@@ -8,7 +8,7 @@ import { FIXED_COLORS, MOTION_DURATION_MS, RADIUS, SPACING } from '../../constan
 import { createThemedStyles } from '../../context/theme';
 import { AppText } from '../AppText';
 
-export function DialogFrame({ title, message, onDismiss, children }) {
+export function DialogFrame({ title, message, onDismiss, onBackdropPress = onDismiss, children }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
 
@@ -27,7 +27,8 @@ export function DialogFrame({ title, message, onDismiss, children }) {
           <Pressable
             aria-hidden
             tabIndex={-1}
-            onPress={onDismiss}
+            testID="dialog-backdrop"
+            onPress={onBackdropPress}
             style={StyleSheet.absoluteFill}
           />
           <View

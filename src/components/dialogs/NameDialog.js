@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { Keyboard } from 'react-native';
 
 import { readName } from '../../domain/text/readText';
 import { useSaveAction } from '../../hooks/useSaveAction';
@@ -18,7 +19,12 @@ export function NameDialog({ title, label, initialName = '', onSave, onClose }) 
   });
 
   return (
-    <DialogFrame title={title} onDismiss={dismissDialog}>
+    <DialogFrame
+      title={title}
+      onDismiss={dismissDialog}
+      // People tap outside a field to close the keyboard, which must not discard what they typed.
+      onBackdropPress={text === initialName ? dismissDialog : Keyboard.dismiss}
+    >
       <TextField
         label={label}
         value={text}

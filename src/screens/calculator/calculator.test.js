@@ -41,6 +41,14 @@ describe('solving', () => {
     expect(getButton('Save recipe')).toBeDisabled();
   });
 
+  test('writes a solved value with the decimal separator of the device', async () => {
+    await renderApp({ path, services: { locale: { decimalSeparator: ',' } } });
+
+    await typeText('Ratio', '2,1');
+
+    expect(screen.getByLabelText('Yield')).toHaveDisplayValue('37,8');
+  });
+
   test('solves the dose when the yield is locked', async () => {
     await renderApp({ path });
 
@@ -148,6 +156,17 @@ describe('saved recipes', () => {
     await press('Espresso', 'radio');
 
     expect(screen.getByLabelText('Dose')).toHaveDisplayValue('20');
+  });
+
+  test('keeps a typed name when the backdrop is tapped', async () => {
+    await renderSavedRecipes();
+    await press('Rename Guji');
+    await typeText('Recipe name', 'Guji, one cup');
+
+    fireEvent.press(screen.getByTestId('dialog-backdrop', { includeHiddenElements: true }));
+    await settleApp();
+
+    expect(screen.getByLabelText('Recipe name')).toHaveDisplayValue('Guji, one cup');
   });
 
   test('renames a recipe', async () => {
