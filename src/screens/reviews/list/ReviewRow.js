@@ -79,5 +79,5 @@ const styles = StyleSheet.create({
   photo: { flex: 1 },
   body: { gap: SPACING.xs + 2, paddingVertical: SPACING.md + 2, paddingHorizontal: SPACING.lg },
   line: { rowGap: SPACING.xs },
-  text: { flexShrink: 1 },
+  text: { flexShrink: 1, maxWidth: '100%' },
 });

@@ -32,7 +32,7 @@ export function ShareCard({ ref, review, session, fileNames, renderPhoto }) {
       <HeroCard style={[styles.body, !hasPhotos && styles.posterBody]}>
         <View style={[styles.content, !hasPhotos && styles.posterContent]}>
           {!hasPhotos && <Seal size={64} />}
-          <View>
+          <View style={styles.heading}>
             <CardText variant="overline" color="accent" align={align}>
               {coffee || getVerdict(stars)}
             </CardText>
@@ -81,6 +81,7 @@ const styles = StyleSheet.create({
   posterBody: { minHeight: 420 },
   content: { gap: SPACING.sm },
   posterContent: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: SPACING.lg },
+  heading: { alignSelf: 'stretch' },
   footer: { paddingTop: SPACING.md, borderTopWidth: 1, borderTopColor: DARK_COLORS.track },
   brand: { fontSize: 16 },
   details: { alignItems: 'flex-end' },
