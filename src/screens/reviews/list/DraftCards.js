@@ -1,9 +1,10 @@
-import { useNavigation } from '@react-navigation/native';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
 
 import { IconButton } from '../../../components/IconButton';
 import { ListCard } from '../../../components/ListCard';
 import { ListRow } from '../../../components/ListRow';
-import { useModelData } from '../../../hooks/useCollection';
+import { useCollection, useModelData } from '../../../hooks/useCollection';
 import { useConfirmedDelete } from '../../../hooks/useConfirmedDelete';
 import { reviewModel } from '../../../storage/models/review';
 import { reviewDraftModel } from '../../../storage/models/reviewDraft';
@@ -46,9 +47,22 @@ function DraftRow({ draft }) {
   );
 }
 
+/** The editor stores its draft on every keystroke, which must not render the list beneath it. */
+function useDraftsWhileFocused() {
+  const { getData, store } = useCollection(reviewDraftModel);
+  const [drafts, setDrafts] = useState(getData);
+  useFocusEffect(
+    useCallback(() => {
+      setDrafts(getData());
+      return store.subscribe(({ data }) => setDrafts(data));
+    }, [getData, store])
+  );
+  return drafts;
+}
+
 /** Offers to resume each draft that was left open when the app last closed. */
 export function DraftCards() {
-  const drafts = useModelData(reviewDraftModel);
+  const drafts = useDraftsWhileFocused();
   if (drafts.length === 0) return null;
   return (
     <ListCard>
