@@ -1,6 +1,5 @@
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
-import { strFromU8 } from 'fflate';
 
 import { createId } from '../../src/storage/createId';
 
@@ -46,7 +45,8 @@ export const photos = {
   },
 
   async writePhoto(fileName, bytes) {
-    setPhotoUri(fileName, `data:image/jpeg;base64,${btoa(strFromU8(bytes, true))}`);
+    const binaryText = Array.from(bytes, (byte) => String.fromCharCode(byte)).join('');
+    setPhotoUri(fileName, `data:image/jpeg;base64,${btoa(binaryText)}`);
   },
 
   deletePhotos(fileNames) {

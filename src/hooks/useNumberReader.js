@@ -3,6 +3,7 @@ import { readNumber } from '../domain/numbers/readNumber';
 
 /** Returns `readNumber(text, rule)` bound to the device's decimal separator. */
 export function useNumberReader() {
-  const { locale } = useServices();
-  return (text, rule) => readNumber(text, rule, locale.decimalSeparator);
+  // Each read of the locale is a native call, so one serves all of a form's fields.
+  const { decimalSeparator } = useServices().locale;
+  return (text, rule) => readNumber(text, rule, decimalSeparator);
 }
