@@ -7,6 +7,7 @@ const getDiagram = (page) => page.getByTestId('lesson-diagram');
 /** Moves the diagram to a second state with its first slider, or else its last choice or button. */
 async function operateDiagram(page) {
   const diagram = getDiagram(page);
+  await diagram.waitFor();
   const slider = diagram.getByRole('slider').first();
   if ((await slider.count()) === 0) {
     await diagram.getByRole('radio').or(diagram.getByRole('button')).last().click();

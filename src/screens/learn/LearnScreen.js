@@ -1,4 +1,5 @@
 import { CertificateRow } from '../../components/CertificateRow';
+import { Deferred } from '../../components/Deferred';
 import { ListCard } from '../../components/ListCard';
 import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/screen/Screen';
@@ -13,6 +14,9 @@ import { useIsPro } from '../../hooks/useEntitlement';
 import { ContinueCard } from './ContinueCard';
 import { ModuleCard } from './ModuleCard';
 import { WelcomeCard } from './WelcomeCard';
+
+// The module cards that fit on a phone below the welcome card.
+const INITIAL_CARD_COUNT = 4;
 
 function PracticeCard({ onPress }) {
   const dueCount = useDuePracticeItems().length;
@@ -32,6 +36,9 @@ function PracticeCard({ onPress }) {
 export function LearnScreen({ navigation }) {
   const { moduleSummaries, doneCount, passedCount, records } = useCourseProgress();
   const isPro = useIsPro();
+  const moduleCards = moduleSummaries.map((summary) => (
+    <ModuleCard key={summary.module.id} {...summary} isLocked={summary.module.isPro && !isPro} />
+  ));
 
   return (
     <Screen>
@@ -46,16 +53,13 @@ export function LearnScreen({ navigation }) {
         title="Your course"
         detail={`${passedCount} of ${MODULES.length} modules passed`}
       />
-      {moduleSummaries.map((summary) => (
-        <ModuleCard
-          key={summary.module.id}
-          {...summary}
-          isLocked={summary.module.isPro && !isPro}
-        />
-      ))}
-      <ListCard>
-        <CertificateRow passedCount={passedCount} />
-      </ListCard>
+      {moduleCards.slice(0, INITIAL_CARD_COUNT)}
+      <Deferred>
+        {moduleCards.slice(INITIAL_CARD_COUNT)}
+        <ListCard>
+          <CertificateRow passedCount={passedCount} />
+        </ListCard>
+      </Deferred>
     </Screen>
   );
 }

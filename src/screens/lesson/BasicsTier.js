@@ -1,6 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { createElement, Fragment } from 'react';
+import { StyleSheet, View } from 'react-native';
 
+import { Deferred } from '../../components/Deferred';
 import { ListCard } from '../../components/ListCard';
 import { ListRow } from '../../components/ListRow';
 import { Pill } from '../../components/Pill';
@@ -32,19 +34,30 @@ function ToolLinks({ toolIds }) {
   );
 }
 
+function LazyDiagram({ diagramId }) {
+  return createElement(loadDiagram(diagramId));
+}
+
 /** The Basics text with its diagrams. Each diagram keeps its own state, so it re-renders alone. */
 export function BasicsTier({ lesson }) {
   const [introText, ...followingTexts] = lesson.basics.split(DIAGRAM_MARKER);
   return (
     <>
       <LessonMarkdown text={introText} />
-      {lesson.diagramIds.map((diagramId, index) => (
-        <Fragment key={diagramId}>
-          {createElement(loadDiagram(diagramId))}
-          <LessonMarkdown text={followingTexts[index]} />
-        </Fragment>
-      ))}
-      {lesson.toolIds.length > 0 && <ToolLinks toolIds={lesson.toolIds} />}
+      <Deferred fallback={<View style={styles.reservedSpace} />}>
+        {lesson.diagramIds.map((diagramId, index) => (
+          <Fragment key={diagramId}>
+            <LazyDiagram diagramId={diagramId} />
+            <LessonMarkdown text={followingTexts[index]} />
+          </Fragment>
+        ))}
+        {lesson.toolIds.length > 0 && <ToolLinks toolIds={lesson.toolIds} />}
+      </Deferred>
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  // Keeps the next tier off the screen until the diagram arrives.
+  reservedSpace: { height: 600 },
+});
