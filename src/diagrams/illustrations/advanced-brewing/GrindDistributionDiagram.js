@@ -32,7 +32,7 @@ const GRINDS = [
   {
     start: 250,
     title: 'Espresso',
-    text: 'Like fine table salt. Plenty of fines fill the gaps and give the pump something to push against.',
+    text: 'Finer than table salt. Plenty of fines fill the gaps and give the pump something to push against.',
     brewer: <EspressoMachine x={BREWER.x - 54} y={BREWER.y - 114} scale={0.57} pressureBar={9} />,
   },
   {
