@@ -1,6 +1,6 @@
 import { expect, test } from '@playwright/test';
 
-import { formatClock } from '../src/domain/timer/readout';
+import { formatClock } from '../src/domain/time/formatClock';
 import { PLAYER_PROFILES } from '../test/rushPlayer';
 import { collectErrors, openApp, press } from './support/app';
 import { dragCard, getCards, readMoves, setElapsedTime, startDrill } from './support/drills';

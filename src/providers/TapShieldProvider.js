@@ -1,9 +1,9 @@
 import { useCallback, useEffect, useImperativeHandle, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { DOUBLE_TAP_INTERVAL_MS } from '../constants/input';
 import { TOUCH_TARGET_SIZE } from '../constants/theme';
 import { TapShieldContext } from '../context/tapShield';
-import { DOUBLE_TAP_INTERVAL_MS } from '../domain/drills/clock';
 
 function TapShield({ ref }) {
   const [point, setPoint] = useState(null);

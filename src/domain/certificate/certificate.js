@@ -1,4 +1,5 @@
 import { formatLongDate } from '../dates/formatDate';
+import { parseLocalDate } from '../dates/localDate';
 import { countCodePoints, normalizeLine } from '../text/readText';
 
 const MIN_NAME_LENGTH = 2;
@@ -42,15 +43,7 @@ export function getCompletionTime(modules, attempts) {
     .at(-1);
 }
 
-/** Returns the same instant as `time`, written with the local UTC offset, so it keeps its local date. */
-export function toLocalTimestamp(time) {
-  const offsetMinutes = -new Date(time).getTimezoneOffset();
-  const localTime = new Date(Date.parse(time) + offsetMinutes * 60_000).toISOString().slice(0, -1);
-  const offsetText = new Date(Math.abs(offsetMinutes) * 60_000).toISOString().slice(11, 16);
-  return `${localTime}${offsetMinutes < 0 ? '-' : '+'}${offsetText}`;
-}
-
 /** Formats the date part of `issuedAt`, which does not change when the phone changes time zone. */
 export function formatIssueDate(issuedAt) {
-  return formatLongDate(`${issuedAt.slice(0, 10)}T12:00:00`);
+  return formatLongDate(parseLocalDate(issuedAt.slice(0, 10)));
 }

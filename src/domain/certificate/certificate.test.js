@@ -1,12 +1,12 @@
 import fc from 'fast-check';
 
+import { toLocalTimestamp } from '../dates/localDate';
 import { createSeededRandom } from '../random/seededRandom';
 import {
   createCertificateId,
   formatIssueDate,
   getCompletionTime,
   readFullName,
-  toLocalTimestamp,
 } from './certificate';
 import { createCertificateHtml } from './certificateHtml';
 

@@ -21,3 +21,11 @@ export function addDays(localDate, dayCount) {
   date.setDate(date.getDate() + dayCount);
   return toLocalDate(date);
 }
+
+/** Returns the same instant as `time`, written with the local UTC offset, so it keeps its local date. */
+export function toLocalTimestamp(time) {
+  const offsetMinutes = -new Date(time).getTimezoneOffset();
+  const localTime = new Date(Date.parse(time) + offsetMinutes * 60_000).toISOString().slice(0, -1);
+  const offsetText = new Date(Math.abs(offsetMinutes) * 60_000).toISOString().slice(11, 16);
+  return `${localTime}${offsetMinutes < 0 ? '-' : '+'}${offsetText}`;
+}

@@ -1,4 +1,5 @@
-import { DOUBLE_TAP_INTERVAL_MS, getElapsedMs } from '../drills/clock';
+import { DOUBLE_TAP_INTERVAL_MS } from '../../constants/input';
+import { getElapsedMs } from '../time/getElapsedMs';
 import { RUSH_DRINKS } from './menu';
 import { moveItem } from './moveItem';
 import { getActiveTicket, getQueuedTickets } from './queue';

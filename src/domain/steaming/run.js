@@ -1,4 +1,5 @@
-import { DOUBLE_TAP_INTERVAL_MS, getElapsedMs } from '../drills/clock';
+import { DOUBLE_TAP_INTERVAL_MS } from '../../constants/input';
+import { getElapsedMs } from '../time/getElapsedMs';
 import { getDeadlinesMs, MARK_IDS } from './marks';
 
 /** Returns a running drill. Its `status` later becomes `finished` or `discarded`. */

@@ -5,15 +5,11 @@ import {
   getShotSeconds,
   SHOT_WINDOW_TEXT,
 } from '../shots/shotTime';
+import { formatClock } from '../time/formatClock';
 import { getProgress, isOpenEnded } from './timer';
 
 /** The shot time that fills the ring of an espresso. */
 export const SHOT_RING_SECONDS = 40;
-
-/** `formatClock(63)` returns "1:03". */
-export function formatClock(seconds) {
-  return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
-}
 
 function getStageText(stage) {
   const targetText = stage.targetG === undefined ? null : `${stage.targetG} g`;

@@ -1,5 +1,5 @@
-import { getElapsedMs } from '../drills/clock';
 import { BREW_METHODS } from '../recipe/brewMethods';
+import { getElapsedMs } from '../time/getElapsedMs';
 import { createStages, getDurationMs } from './stages';
 
 export const TIMER_STATUSES = ['idle', 'running', 'paused', 'finished'];

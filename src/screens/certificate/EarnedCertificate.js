@@ -16,8 +16,8 @@ import {
   createCertificateId,
   formatIssueDate,
   readFullName,
-  toLocalTimestamp,
 } from '../../domain/certificate/certificate';
+import { toLocalTimestamp } from '../../domain/dates/localDate';
 import { createSeededRandom } from '../../domain/random/seededRandom';
 import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
 import { CertificatePreview } from './CertificatePreview';

@@ -1,7 +1,7 @@
 import { useCallback, useEffect } from 'react';
 import { useFrameCallback, useSharedValue } from 'react-native-reanimated';
 
-import { getElapsedMs } from '../../domain/drills/clock';
+import { getElapsedMs } from '../../domain/time/getElapsedMs';
 
 /**
  * Returns a shared value with a running drill's elapsed time. The UI thread derives it from the

@@ -6,7 +6,7 @@ import { Icon } from '../../components/Icon';
 import { Row } from '../../components/Row';
 import { SPACING } from '../../constants/theme';
 import { useTimerSelector } from '../../context/timer';
-import { formatClock } from '../../domain/timer/readout';
+import { formatClock } from '../../domain/time/formatClock';
 import { createStages } from '../../domain/timer/stages';
 import { getProgress } from '../../domain/timer/timer';
 

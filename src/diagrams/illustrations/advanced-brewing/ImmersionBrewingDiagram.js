@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { Path } from 'react-native-svg';
 
 import { MATERIALS } from '../../../constants/materials';
-import { formatClock } from '../../../domain/timer/readout';
+import { formatClock } from '../../../domain/time/formatClock';
 import { Canvas } from '../../Canvas';
 import { ParameterSlider } from '../../controls/ParameterSlider';
 import { getStage } from '../../controls/SequenceScrubber';

@@ -3,7 +3,7 @@ import { Circle, G, Path, Rect } from 'react-native-svg';
 
 import { MATERIALS } from '../../../constants/materials';
 import { useTheme } from '../../../context/theme';
-import { formatClock } from '../../../domain/timer/readout';
+import { formatClock } from '../../../domain/time/formatClock';
 import { Canvas } from '../../Canvas';
 import { getStage, SequenceScrubber } from '../../controls/SequenceScrubber';
 import { Diagram } from '../../Diagram';

@@ -1,5 +1,5 @@
 import { getProbeTemperatureC } from '../../../domain/roasting/roastCurve';
-import { formatClock } from '../../../domain/timer/readout';
+import { formatClock } from '../../../domain/time/formatClock';
 import { mapRange } from '../../svg/interpolation';
 import { createLinePath } from '../../svg/paths';
 

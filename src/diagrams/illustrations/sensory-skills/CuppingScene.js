@@ -1,7 +1,7 @@
 import { G, Path, Rect } from 'react-native-svg';
 
 import { MATERIALS } from '../../../constants/materials';
-import { formatClock } from '../../../domain/timer/readout';
+import { formatClock } from '../../../domain/time/formatClock';
 import { Cup, getCupLevelY } from '../../parts/Cup';
 import { GroundsLayer } from '../../parts/GroundsLayer';
 import { mapColor, mapRange } from '../../svg/interpolation';

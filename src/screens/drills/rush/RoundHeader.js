@@ -8,7 +8,7 @@ import { PAGE_MARGIN, RADIUS, SPACING } from '../../../constants/theme';
 import { createThemedStyles } from '../../../context/theme';
 import { getRemainingSeconds } from '../../../domain/rush/queue';
 import { ROUND_DURATION_MS } from '../../../domain/rush/tickets';
-import { formatClock } from '../../../domain/timer/readout';
+import { formatClock } from '../../../domain/time/formatClock';
 import { useAnimatedClock } from '../useAnimatedClock';
 
 const FINAL_SECONDS = 10;

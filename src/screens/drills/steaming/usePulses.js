@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent } from 'react';
 import { useSharedValue, withSequence, withTiming } from 'react-native-reanimated';
 
 import { useServices } from '../../../context/services';
-import { getElapsedMs } from '../../../domain/drills/clock';
+import { getElapsedMs } from '../../../domain/time/getElapsedMs';
 
 const RISE_TIMING = { duration: 30 };
 const FALL_TIMING = { duration: 260 };
