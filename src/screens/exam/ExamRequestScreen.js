@@ -13,12 +13,12 @@ import { hasWindowStartPassed } from '../../domain/exam/examForm';
 import { createExamSummary } from '../../domain/exam/examMessage';
 import { useCollection } from '../../hooks/useCollection';
 import { useConfirmedDelete } from '../../hooks/useConfirmedDelete';
+import { useNowMs } from '../../hooks/useNowMs';
 import { useRecord } from '../../hooks/useRecord';
 import { useSaveAction } from '../../hooks/useSaveAction';
 import { examRequestModel } from '../../storage/models/examRequest';
 import { getDeletePrompt } from './requestDisplay';
 import { RequestStatusCard } from './RequestStatusCard';
-import { useNowMs } from './useNowMs';
 import { useSendRequest } from './useSendRequest';
 
 /** Returns 'sent', or for a draft 'outdated', 'noMailApp' or 'ready'. */

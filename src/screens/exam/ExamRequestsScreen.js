@@ -5,10 +5,10 @@ import { Screen } from '../../components/screen/Screen';
 import { formatShortDate } from '../../domain/dates/formatDate';
 import { hasWindowStartPassed } from '../../domain/exam/examForm';
 import { formatWindow } from '../../domain/exam/examMessage';
+import { useNowMs } from '../../hooks/useNowMs';
 import { useSaveAction } from '../../hooks/useSaveAction';
 import { examRequestModel } from '../../storage/models/examRequest';
 import { getDeletePrompt, STATUS_DISPLAY } from './requestDisplay';
-import { useNowMs } from './useNowMs';
 import { useSendRequest } from './useSendRequest';
 
 export function ExamRequestsScreen({ navigation }) {

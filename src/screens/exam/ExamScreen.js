@@ -13,6 +13,7 @@ import {
   readExamInputs,
 } from '../../domain/exam/examForm';
 import { useCollection, useModelData } from '../../hooks/useCollection';
+import { useNowMs } from '../../hooks/useNowMs';
 import { useSaveAction } from '../../hooks/useSaveAction';
 import { useSubmitValidation } from '../../hooks/useSubmitValidation';
 import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
@@ -20,7 +21,6 @@ import { createId } from '../../storage/createId';
 import { certificateModel } from '../../storage/models/certificate';
 import { examRequestModel } from '../../storage/models/examRequest';
 import { ExamFields } from './ExamFields';
-import { useNowMs } from './useNowMs';
 import { useSendRequest } from './useSendRequest';
 
 /** The form for a new request, or for the draft `params.requestId`. */

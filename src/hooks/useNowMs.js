@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { useAppStateListener } from '../../hooks/useAppStateListener';
+import { useAppStateListener } from './useAppStateListener';
 
 /** Returns the time at which the screen opened or the app last changed state, for date rules. */
 export function useNowMs() {
