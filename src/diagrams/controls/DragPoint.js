@@ -4,11 +4,11 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import { getAdjustableProps } from '../../components/getAdjustableProps';
 import { RADIUS, TOUCH_TARGET_SIZE } from '../../constants/theme';
 import { createThemedStyles } from '../../context/theme';
 import { useStableCallback } from '../../hooks/useStableCallback';
 import { useCanvasScale } from '../Canvas';
-import { getAdjustableProps } from './adjustable';
 import { constrainToRegion, getRegionFraction, getSwipeOffsets } from './dragRegion';
 
 const ACTION_LABELS = { moveUp: 'Move up', moveDown: 'Move down' };

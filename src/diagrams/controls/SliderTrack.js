@@ -4,12 +4,12 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import { getAdjustableProps } from '../../components/getAdjustableProps';
 import { MATERIALS } from '../../constants/materials';
 import { RADIUS, TOUCH_TARGET_SIZE } from '../../constants/theme';
 import { createThemedStyles } from '../../context/theme';
 import { clamp } from '../../domain/numbers/clamp';
 import { useStableCallback } from '../../hooks/useStableCallback';
-import { getAdjustableProps } from './adjustable';
 
 const THUMB_SIZE = 28;
 const SWIPES_PER_RANGE = 10;

@@ -4,12 +4,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
+import { getAdjustableProps } from '../../components/getAdjustableProps';
 import { Row } from '../../components/Row';
 import { Stepper } from '../../components/Stepper';
 import { SPACING, TOUCH_TARGET_SIZE } from '../../constants/theme';
 import { useServices } from '../../context/services';
 import { useTheme } from '../../context/theme';
-import { getAdjustableProps } from '../../diagrams/controls/adjustable';
 import { SCORE_RANGE, snapScore } from '../../domain/cupping/cuppingScore';
 import { formatFixed } from '../../domain/numbers/decimal';
 import { getRangeFraction } from '../../domain/numbers/getRangeFraction';

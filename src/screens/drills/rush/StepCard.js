@@ -2,11 +2,11 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { AppText } from '../../../components/AppText';
+import { getAdjustableProps } from '../../../components/getAdjustableProps';
 import { Icon } from '../../../components/Icon';
 import { Row } from '../../../components/Row';
 import { RADIUS, SPACING } from '../../../constants/theme';
 import { createThemedStyles } from '../../../context/theme';
-import { getAdjustableProps } from '../../../diagrams/controls/adjustable';
 import { STEPS } from '../../../domain/rush/menu';
 import { useStepDrag } from './useStepDrag';
 
