@@ -2,15 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
 import { useDialogs } from '../context/dialogs';
+import { areInputsEqual } from '../domain/forms/areInputsEqual';
 import { createId } from '../storage/createId';
 import { useCollection, useModelData } from './useCollection';
 import { useSaveAction } from './useSaveAction';
 import { useToolInputs } from './useToolInputs';
 import { useUnsavedChangesGuard } from './useUnsavedChangesGuard';
-
-function areInputsEqual(first, second) {
-  return JSON.stringify(first) === JSON.stringify(second);
-}
 
 /**
  * The state of a tool whose inputs are saved as a record of `model`.

@@ -1,5 +1,6 @@
 import { formatLongDate } from '../dates/formatDate';
 import { parseLocalDate } from '../dates/localDate';
+import { createFieldResult } from '../forms/fieldResults';
 import { countCodePoints, normalizeLine } from '../text/readText';
 
 const MIN_NAME_LENGTH = 2;
@@ -21,8 +22,7 @@ function getNameError(name) {
 /** Reads the "Full name" field. Returns `{ value, errorMessage }`, exactly one of which is null. */
 export function readFullName(text) {
   const name = normalizeLine(text);
-  const errorMessage = getNameError(name);
-  return { value: errorMessage ? null : name, errorMessage };
+  return createFieldResult(name, getNameError(name));
 }
 
 export function createCertificateId(getRandomNumber) {

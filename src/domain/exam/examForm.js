@@ -1,5 +1,5 @@
 import { addDays, toLocalDate } from '../dates/localDate';
-import { combineFieldResults, createFieldResult } from '../text/fieldResults';
+import { combineFieldResults, createFieldResult } from '../forms/fieldResults';
 import { readName } from '../text/readText';
 
 const DEFAULT_START_OFFSET_DAYS = 7;

@@ -1,4 +1,5 @@
-import { combineFieldResults, createFieldResult } from '../text/fieldResults';
+import { areInputsEqual } from '../forms/areInputsEqual';
+import { combineFieldResults, createFieldResult } from '../forms/fieldResults';
 import { readName, readNotes } from '../text/readText';
 
 const BLANK_FIELDS = {
@@ -27,10 +28,7 @@ export function findNewReviewDraft(drafts, reviews) {
 
 /** An open picker counts as a change, so that a blank draft is stored to receive its photo. */
 export function hasDraftChanges(draft, review) {
-  return (
-    draft.isImportingPhotos ||
-    JSON.stringify(pickFields(draft)) !== JSON.stringify(pickFields(review))
-  );
+  return draft.isImportingPhotos || !areInputsEqual(pickFields(draft), pickFields(review));
 }
 
 /** Validates `draft`. Returns `{ values, errorMessages }`, where `values` is null if invalid. */

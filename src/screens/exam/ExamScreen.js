@@ -12,6 +12,7 @@ import {
   createInputsFromRequest,
   readExamInputs,
 } from '../../domain/exam/examForm';
+import { areInputsEqual } from '../../domain/forms/areInputsEqual';
 import { useCollection, useModelData } from '../../hooks/useCollection';
 import { useNowMs } from '../../hooks/useNowMs';
 import { useSaveAction } from '../../hooks/useSaveAction';
@@ -39,9 +40,7 @@ export function ExamScreen({ navigation, params }) {
   const [inputs, setInputs] = useState(initialInputs);
   const form = readExamInputs(inputs, nowMs);
   const { scrollRef, validateForm, visibleErrors, summaryMessage } = useSubmitValidation(form);
-  const allowRemoval = useUnsavedChangesGuard(
-    JSON.stringify(inputs) !== JSON.stringify(initialInputs)
-  );
+  const allowRemoval = useUnsavedChangesGuard(!areInputsEqual(inputs, initialInputs));
 
   const sendAction = useSaveAction(async () => {
     const request = {
