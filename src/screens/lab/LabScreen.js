@@ -2,7 +2,7 @@ import * as v from 'valibot';
 
 import { NotFoundScreen } from '../../components/screen/NotFoundScreen';
 import { SegmentedControl } from '../../components/SegmentedControl';
-import { useModelData } from '../../hooks/useCollection';
+import { useRecord } from '../../hooks/useRecord';
 import { useToolInputs } from '../../hooks/useToolInputs';
 import { extractionCalcModel } from '../../storage/models/extractionCalc';
 import { waterTestModel } from '../../storage/models/waterTest';
@@ -28,7 +28,7 @@ function LabTabs() {
 }
 
 function SavedTest({ model, recordId, Form }) {
-  const record = useModelData(model).find(({ id }) => id === recordId);
+  const record = useRecord(model, recordId);
   return record ? <Form record={record} /> : <NotFoundScreen />;
 }
 

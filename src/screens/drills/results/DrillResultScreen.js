@@ -1,12 +1,12 @@
 import { NotFoundScreen } from '../../../components/screen/NotFoundScreen';
 import { Screen } from '../../../components/screen/Screen';
 import { formatDateTime } from '../../../domain/dates/formatDate';
-import { useModelData } from '../../../hooks/useCollection';
+import { useRecord } from '../../../hooks/useRecord';
 import { drillResultModel } from '../../../storage/models/drillResult';
 import { DrillReport } from './DrillReport';
 
 export function DrillResultScreen({ params }) {
-  const result = useModelData(drillResultModel).find(({ id }) => id === params.resultId);
+  const result = useRecord(drillResultModel, params.resultId);
   if (!result) return <NotFoundScreen />;
 
   return (
