@@ -1,6 +1,17 @@
 import { Notice } from './Notice';
 
-/** Shows the error of a `useSaveAction` result. The button that failed is its retry. */
-export function SaveErrorNotice({ action }) {
-  return action.errorMessage ? <Notice tone="danger" message={action.errorMessage} /> : null;
+/**
+ * Shows the error of a `useSaveAction` result. The button that failed is its retry; a save that no
+ * button started needs `retryLabel`, which adds one.
+ */
+export function SaveErrorNotice({ action, retryLabel }) {
+  if (!action.errorMessage) return null;
+  return (
+    <Notice
+      tone="danger"
+      message={action.errorMessage}
+      actionLabel={retryLabel}
+      onAction={action.retry}
+    />
+  );
 }

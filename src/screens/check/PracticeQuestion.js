@@ -4,7 +4,7 @@ import { AccessibilityInfo } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { Notice } from '../../components/Notice';
+import { SaveErrorNotice } from '../../components/SaveErrorNotice';
 import { useServices } from '../../context/services';
 import { getQuestion } from '../../curriculum/questions';
 import { shuffleOptions } from '../../domain/learning/check';
@@ -46,14 +46,7 @@ export function PracticeQuestion({ title, item, pageIndex, pageCount, onNext }) 
 
   const footer = (
     <>
-      {saveAction.errorMessage ? (
-        <Notice
-          tone="danger"
-          message={saveAction.errorMessage}
-          actionLabel="Try again"
-          onAction={saveAction.retry}
-        />
-      ) : null}
+      <SaveErrorNotice action={saveAction} retryLabel="Try again" />
       <Button
         label={pageIndex === pageCount - 1 ? 'Finish' : 'Next'}
         disabled={!isAnswered}

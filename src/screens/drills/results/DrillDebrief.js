@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
-import { Notice } from '../../../components/Notice';
+import { SaveErrorNotice } from '../../../components/SaveErrorNotice';
 import { Screen } from '../../../components/screen/Screen';
 import { useServices } from '../../../context/services';
 import { pruneResults } from '../../../domain/drills/results';
@@ -32,14 +32,7 @@ export function DrillDebrief({ title, outcome, onReplay, onExit }) {
 
   const footer = (
     <>
-      {saveAction.errorMessage ? (
-        <Notice
-          tone="danger"
-          message={saveAction.errorMessage}
-          actionLabel="Save score"
-          onAction={saveAction.retry}
-        />
-      ) : null}
+      <SaveErrorNotice action={saveAction} retryLabel="Save score" />
       <ReplayFooter replayLabel="Go again" onReplay={onReplay} onExit={onExit} />
     </>
   );
