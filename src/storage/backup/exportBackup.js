@@ -4,6 +4,7 @@ import { toLocalDate } from '../../domain/dates/localDate';
 import { createZipWriter } from '../../domain/backup/zipWriter';
 import { serializeData } from '../serialization';
 import { BACKUP_MODELS } from './backupModels';
+import { forEachWithProgress } from './forEachWithProgress';
 import {
   BACKUP_FORMAT,
   BACKUP_VERSION,
@@ -11,7 +12,6 @@ import {
   getRecordsPath,
   MANIFEST_PATH,
   PHOTO_PATH_PREFIX,
-  yieldToUi,
 } from './format';
 
 /** Returns a Map of each user model's data. Throws unless all load: a backup is never partial. */
@@ -51,13 +51,11 @@ export async function exportBackup({ storage, photos, files }, onProgress) {
       for (const [model, data] of dataByModel) {
         zip.addEntry(getRecordsPath(model), strToU8(serializeData(model, data)));
       }
-      for (const [index, name] of photoNames.entries()) {
-        onProgress(index / photoNames.length);
-        await yieldToUi();
+      await forEachWithProgress(photoNames, onProgress, async (name) => {
         const bytes = await photos.readPhoto(name).catch(() => null);
         if (bytes) zip.addEntry(PHOTO_PATH_PREFIX + name, bytes);
         else missingPhotoCount += 1;
-      }
+      });
       zip.finish();
     }
   );

@@ -8,13 +8,10 @@ export const PHOTO_PATH_PREFIX = 'photos/';
 
 export const getRecordsPath = (model) => `records/${model.name}.json`;
 
+export const getPhotoName = (entry) => entry.path.slice(PHOTO_PATH_PREFIX.length);
+
 /** Returns the file name of each photo that a record in the Map `dataByModel` refers to. */
 export function getPhotoNames(dataByModel) {
   const records = [reviewModel, reviewDraftModel].flatMap((model) => dataByModel.get(model));
   return [...new Set(records.flatMap((record) => record.photoPaths))];
-}
-
-/** Lets the progress bar draw between two synchronous file operations. */
-export function yieldToUi() {
-  return new Promise((resolve) => setTimeout(resolve));
 }

@@ -9,13 +9,14 @@ import { PHOTO_FILE_NAME_PATTERN } from '../../domain/reviews/photoRules';
 import { timestampSchema } from '../defineModel';
 import { parseStoredText } from '../serialization';
 import { BACKUP_MODELS } from './backupModels';
+import { forEachWithProgress } from './forEachWithProgress';
 import {
   BACKUP_FORMAT,
   BACKUP_VERSION,
+  getPhotoName,
   getRecordsPath,
   MANIFEST_PATH,
   PHOTO_PATH_PREFIX,
-  yieldToUi,
 } from './format';
 
 const MAX_PHOTO_BYTES = 10_000_000;
@@ -25,8 +26,6 @@ const manifestSchema = v.object({
   createdAt: timestampSchema,
   modelNames: v.array(v.string()),
 });
-
-export const getPhotoName = (entry) => entry.path.slice(PHOTO_PATH_PREFIX.length);
 
 function isPhotoEntry(entry) {
   return (
@@ -41,14 +40,14 @@ function readEntry(file, entry, maxBytes) {
   return readZipEntry(file, entry);
 }
 
-function readText(file, entries, path, missingCode) {
+function readEntryText(file, entries, path, missingCode) {
   const entry = entries.find((other) => other.path === path);
   if (!entry) throw new BackupError(missingCode, `Archive has no entry ${path}`);
   return strFromU8(readEntry(file, entry, MAX_VALUE_BYTES));
 }
 
 function readManifest(file, entries) {
-  const manifest = JSON.parse(readText(file, entries, MANIFEST_PATH, 'foreign'));
+  const manifest = JSON.parse(readEntryText(file, entries, MANIFEST_PATH, 'foreign'));
   if (manifest?.format !== BACKUP_FORMAT)
     throw new BackupError('foreign', `Manifest format is not ${BACKUP_FORMAT}`);
   if (manifest.version > BACKUP_VERSION) {
@@ -60,7 +59,7 @@ function readManifest(file, entries) {
   return v.parse(manifestSchema, manifest);
 }
 
-function checkPaths(entries, { modelNames }) {
+function assertKnownEntries(entries, { modelNames }) {
   const unknownName = modelNames.find(
     (name) => !BACKUP_MODELS.some((model) => model.name === name)
   );
@@ -85,7 +84,7 @@ function readModelData(file, entries, model, { modelNames }) {
   if (!modelNames.includes(model.name)) return model.defaultData;
   const { data, isDamaged } = parseStoredText(
     model,
-    readText(file, entries, getRecordsPath(model), 'damaged')
+    readEntryText(file, entries, getRecordsPath(model), 'damaged')
   );
   if (isDamaged)
     throw new BackupError('damaged', `Entry ${getRecordsPath(model)} has invalid data`);
@@ -101,16 +100,14 @@ export async function inspectBackup(file, onProgress) {
     throw new BackupError('tooLarge', `File of ${file.size} bytes exceeds ${MAX_ARCHIVE_BYTES}`);
   const entries = listZipEntries(file);
   const manifest = readManifest(file, entries);
-  checkPaths(entries, manifest);
+  assertKnownEntries(entries, manifest);
   const dataByModel = new Map(
     BACKUP_MODELS.map((model) => [model, readModelData(file, entries, model, manifest)])
   );
 
   const photoEntries = entries.filter(isPhotoEntry);
-  for (const [index, entry] of photoEntries.entries()) {
-    onProgress(index / photoEntries.length);
-    await yieldToUi();
-    readEntry(file, entry, MAX_PHOTO_BYTES);
-  }
+  await forEachWithProgress(photoEntries, onProgress, (entry) =>
+    readEntry(file, entry, MAX_PHOTO_BYTES)
+  );
   return { file, createdAt: manifest.createdAt, dataByModel, photoEntries };
 }

@@ -1,6 +1,6 @@
 import { readZipEntry } from '../../domain/backup/zipReader';
-import { getPhotoNames, yieldToUi } from './format';
-import { getPhotoName } from './inspectBackup';
+import { forEachWithProgress } from './forEachWithProgress';
+import { getPhotoName, getPhotoNames } from './format';
 
 function subtractNames(names, excludedNames) {
   const excluded = new Set(excludedNames);
@@ -15,11 +15,9 @@ export async function restoreBackup({ storage, photos }, backup, onProgress) {
   const { file, dataByModel, photoEntries } = backup;
   const oldNames = photos.listPhotos();
   try {
-    for (const [index, entry] of photoEntries.entries()) {
-      onProgress(index / photoEntries.length);
-      await yieldToUi();
-      await photos.writePhoto(getPhotoName(entry), readZipEntry(file, entry));
-    }
+    await forEachWithProgress(photoEntries, onProgress, (entry) =>
+      photos.writePhoto(getPhotoName(entry), readZipEntry(file, entry))
+    );
     await storage.replaceModels(dataByModel);
   } catch (error) {
     photos.deletePhotos(subtractNames(photos.listPhotos(), oldNames));
