@@ -1,11 +1,13 @@
 import * as v from 'valibot';
 
-import { createScores, SCORE_RANGE } from '../../domain/cupping/cuppingScore';
+import { CUPPING_ATTRIBUTES, SCORE_RANGE } from '../../domain/cupping/cuppingScore';
 import { createRangeSchema, defineListModel, idSchema, timestampSchema } from '../defineModel';
 
 const scoreSchema = v.pipe(createRangeSchema(SCORE_RANGE), v.multipleOf(SCORE_RANGE.step));
 
-export const cuppingScoresSchema = v.object(createScores(scoreSchema));
+const attributeIds = CUPPING_ATTRIBUTES.map(({ id }) => id);
+
+export const cuppingScoresSchema = v.object(v.entriesFromList(attributeIds, scoreSchema));
 
 export const cuppingSessionModel = defineListModel({
   name: 'cuppingSession',

@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 
 import { MAX_PHOTO_COUNT, PHOTO_FILE_NAME_PATTERN } from '../../domain/reviews/photoRules';
+import { STAR_VALUES } from '../../domain/reviews/rating';
 import { defineListModel, idSchema, timestampSchema } from '../defineModel';
 
 const photoFileNameSchema = v.pipe(v.string(), v.regex(PHOTO_FILE_NAME_PATTERN));
@@ -9,7 +10,7 @@ const photoFileNameSchema = v.pipe(v.string(), v.regex(PHOTO_FILE_NAME_PATTERN))
 export const REVIEW_FIELD_SCHEMAS = {
   cafe: v.string(),
   coffee: v.string(),
-  stars: v.picklist([1, 2, 3, 4, 5]),
+  stars: v.picklist(STAR_VALUES),
   notes: v.string(),
   photoPaths: v.pipe(v.array(photoFileNameSchema), v.maxLength(MAX_PHOTO_COUNT)),
   cuppingSessionId: v.nullish(idSchema),
