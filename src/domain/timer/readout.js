@@ -11,9 +11,17 @@ import { getProgress, isOpenEnded } from './timer';
 /** The shot time that fills the ring of an espresso. */
 export const SHOT_RING_SECONDS = 40;
 
+/** Returns the scale reading that ends `stage`, such as "60 g", or null if it has none. */
+export function formatStageTarget(stage) {
+  return stage.targetG === undefined ? null : `${stage.targetG} g`;
+}
+
 function getStageText(stage) {
-  const targetText = stage.targetG === undefined ? null : `${stage.targetG} g`;
-  return { label: stage.label, instruction: stage.instruction, targetText };
+  return {
+    label: stage.label,
+    instruction: stage.instruction,
+    targetText: formatStageTarget(stage),
+  };
 }
 
 function getEspressoReadout(timer, { stages, stageIndex }) {

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
 import { useTheme } from '../../context/theme';
+import { getPolarPoint } from '../../diagrams/svg/polar';
 import { SHOT_WINDOW } from '../../domain/shots/shotTime';
 import { SHOT_RING_SECONDS } from '../../domain/timer/readout';
 
@@ -14,16 +15,16 @@ export function ShotWindowArc({ ringSize }) {
   const radius = ringSize / 2 + RING_GAP;
   const center = radius + STROKE_WIDTH;
 
-  function getPoint(seconds) {
-    const angle = (2 * Math.PI * seconds) / SHOT_RING_SECONDS;
-    return `${center + radius * Math.sin(angle)} ${center - radius * Math.cos(angle)}`;
+  function formatPoint(seconds) {
+    const { x, y } = getPolarPoint(radius, (360 * seconds) / SHOT_RING_SECONDS);
+    return `${center + x} ${center + y}`;
   }
 
   return (
     <View aria-hidden style={styles.overlay}>
       <Svg width={2 * center} height={2 * center}>
         <Path
-          d={`M ${getPoint(SHOT_WINDOW.min)} A ${radius} ${radius} 0 0 1 ${getPoint(SHOT_WINDOW.max)}`}
+          d={`M ${formatPoint(SHOT_WINDOW.min)} A ${radius} ${radius} 0 0 1 ${formatPoint(SHOT_WINDOW.max)}`}
           stroke={colors.success}
           strokeWidth={STROKE_WIDTH}
           strokeLinecap="round"

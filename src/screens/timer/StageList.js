@@ -7,6 +7,7 @@ import { Row } from '../../components/Row';
 import { SPACING } from '../../constants/theme';
 import { useTimerSelector } from '../../context/timer';
 import { formatClock } from '../../domain/time/formatClock';
+import { formatStageTarget } from '../../domain/timer/readout';
 import { createStages } from '../../domain/timer/stages';
 import { getProgress } from '../../domain/timer/timer';
 
@@ -31,7 +32,7 @@ function getStageState(timer, index) {
 function StageRow({ stage, index }) {
   const state = useTimerSelector((timer) => getStageState(timer, index));
   const { icon, iconColor, ...textProps } = APPEARANCE_BY_STATE[state];
-  const targetText = stage.targetG === undefined ? null : `${stage.targetG} g`;
+  const targetText = formatStageTarget(stage);
   const timeText = formatClock(stage.seconds);
   const label = [stage.label, targetText, timeText, state].filter(Boolean).join(', ');
 

@@ -6,6 +6,7 @@ import { Row } from '../../../components/Row';
 import { MATERIALS } from '../../../constants/materials';
 import { RADIUS, SPACING } from '../../../constants/theme';
 import { createThemedStyles, useTheme } from '../../../context/theme';
+import { getRangeFraction } from '../../../domain/numbers/getRangeFraction';
 import {
   getTemperatureBand,
   MAX_TEMPERATURE_C,
@@ -17,15 +18,12 @@ import {
 import { useAnimatedFraction } from '../../../hooks/useAnimatedFraction';
 
 const TEXT_COLORS_BY_BAND_ID = { target: 'success', hot: 'danger', scalded: 'danger' };
-
-function getScaleFraction(temperatureC) {
-  return (temperatureC - START_TEMPERATURE_C) / (MAX_TEMPERATURE_C - START_TEMPERATURE_C);
-}
+const SCALE_RANGE_C = { min: START_TEMPERATURE_C, max: MAX_TEMPERATURE_C };
 
 function Scale({ temperatureC }) {
   const styles = useStyles();
   const { colors } = useTheme();
-  const fraction = useAnimatedFraction(getScaleFraction(temperatureC));
+  const fraction = useAnimatedFraction(getRangeFraction(temperatureC, SCALE_RANGE_C));
   const needleStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: `${fraction.get() * 100}%` }],
   }));

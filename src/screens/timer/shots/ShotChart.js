@@ -7,8 +7,8 @@ import { Icon } from '../../../components/Icon';
 import { Row } from '../../../components/Row';
 import { FONTS, SPACING } from '../../../constants/theme';
 import { useTheme } from '../../../context/theme';
-import { clamp } from '../../../domain/numbers/clamp';
 import { formatFixed } from '../../../domain/numbers/decimal';
+import { getRangeFraction } from '../../../domain/numbers/getRangeFraction';
 import { SHOT_WINDOW, SHOT_WINDOW_TEXT } from '../../../domain/shots/shotTime';
 import { formatCount } from '../../../domain/text/formatCount';
 
@@ -20,8 +20,7 @@ const PLOT = { top: 26, bottom: HEIGHT - 24 };
 const AXIS_SECONDS = { min: 15, max: 42 };
 
 function getY(seconds) {
-  const { min, max } = AXIS_SECONDS;
-  const fraction = (clamp(seconds, min, max) - min) / (max - min);
+  const fraction = getRangeFraction(seconds, AXIS_SECONDS);
   return PLOT.bottom - fraction * (PLOT.bottom - PLOT.top);
 }
 
