@@ -12,9 +12,9 @@ import { SectionHeader } from '../../components/SectionHeader';
 import { SPACING } from '../../constants/theme';
 import { findBestResult } from '../../domain/drills/results';
 import { HowTo } from './HowTo';
+import { DrillStars } from './results/DrillStars';
 import { formatResultSummary } from './results/formatResult';
 import { getResultRowProps } from './results/getResultRowProps';
-import { Stars } from './results/Stars';
 import { useDrillResults } from './results/useDrillResults';
 
 const RECENT_RESULT_COUNT = 3;
@@ -27,7 +27,7 @@ function BestScore({ result }) {
       </AppText>
       <Row canWrap>
         <AppText variant="readout">{result.score}</AppText>
-        <Stars score={result.score} size={18} />
+        <DrillStars score={result.score} size={18} />
       </Row>
       <AppText variant="small" color="textMuted">
         {formatResultSummary(result)}

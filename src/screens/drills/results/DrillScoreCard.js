@@ -2,7 +2,7 @@ import { AppText } from '../../../components/AppText';
 import { Pill } from '../../../components/Pill';
 import { ScoreCard } from '../../../components/ScoreCard';
 import { getNextStarScore, getStarCount, isPersonalBest } from '../../../domain/drills/results';
-import { Stars } from './Stars';
+import { DrillStars } from './DrillStars';
 import { useDrillResults } from './useDrillResults';
 
 const SUCCESS_STAR_COUNT = 2;
@@ -21,7 +21,7 @@ export function DrillScoreCard({ result, titles, message }) {
       message={message}
       isSuccess={starCount >= SUCCESS_STAR_COUNT}
     >
-      <Stars score={result.score} size={26} />
+      <DrillStars score={result.score} size={26} />
       {nextStarScore !== null && (
         <AppText variant="caption" color="textMuted">{`Next star at ${nextStarScore}`}</AppText>
       )}

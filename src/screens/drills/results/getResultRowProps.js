@@ -2,8 +2,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { formatDateTime } from '../../../domain/dates/formatDate';
+import { DrillStars } from './DrillStars';
 import { formatResultSummary } from './formatResult';
-import { Stars } from './Stars';
 
 /** Returns the ListRow props of a row that opens `result`. */
 export function getResultRowProps(result, navigation) {
@@ -11,7 +11,7 @@ export function getResultRowProps(result, navigation) {
     leading: (
       <View style={styles.score}>
         <AppText variant="number">{result.score}</AppText>
-        <Stars score={result.score} size={11} />
+        <DrillStars score={result.score} size={11} />
       </View>
     ),
     title: formatResultSummary(result),

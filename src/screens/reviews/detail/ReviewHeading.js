@@ -6,7 +6,7 @@ import { Row } from '../../../components/Row';
 import { SPACING } from '../../../constants/theme';
 import { formatLongDate } from '../../../domain/dates/formatDate';
 import { getVerdict } from '../../../domain/reviews/rating';
-import { Stars } from '../Stars';
+import { ReviewStars } from '../ReviewStars';
 
 /** The date, café, coffee and rating. `isHero` puts them on a dark card, in place of a photo. */
 export function ReviewHeading({ review, isHero }) {
@@ -21,7 +21,7 @@ export function ReviewHeading({ review, isHero }) {
       </AppText>
       {review.coffee ? <AppText color="textMuted">{review.coffee}</AppText> : null}
       <Row canWrap gap={SPACING.md} style={styles.rating}>
-        <Stars stars={review.stars} size={22} />
+        <ReviewStars stars={review.stars} size={22} />
         <AppText variant="smallStrong">{getVerdict(review.stars)}</AppText>
       </Row>
     </Container>

@@ -12,7 +12,7 @@ import { formatShortDate } from '../../../domain/dates/formatDate';
 import { describeRating } from '../../../domain/reviews/rating';
 import { PhotoMosaic } from '../PhotoMosaic';
 import { ReviewPhoto } from '../ReviewPhoto';
-import { Stars } from '../Stars';
+import { ReviewStars } from '../ReviewStars';
 import { useCuppingSession } from '../useCuppingSession';
 
 const MAX_VISIBLE_PHOTO_COUNT = 3;
@@ -53,7 +53,7 @@ export const ReviewRow = memo(function ReviewRow({ review, monthLabel }) {
             <AppText variant="heading" style={styles.text}>
               {cafe}
             </AppText>
-            <Stars stars={stars} />
+            <ReviewStars stars={stars} />
           </Row>
           <Row isSpread canWrap style={styles.line}>
             <AppText variant="small" color="textMuted" style={styles.text}>

@@ -9,7 +9,7 @@ import { formatCuppingTotal } from '../../../domain/cupping/cuppingScore';
 import { formatLongDate } from '../../../domain/dates/formatDate';
 import { getVerdict } from '../../../domain/reviews/rating';
 import { PhotoMosaic } from '../PhotoMosaic';
-import { Stars } from '../Stars';
+import { ReviewStars } from '../ReviewStars';
 
 const LONG_NAME_LENGTH = 24;
 
@@ -40,7 +40,7 @@ export function ShareCard({ ref, review, session, fileNames, renderPhoto }) {
               {cafe}
             </CardText>
           </View>
-          <Stars stars={stars} size={hasPhotos ? 20 : 26} />
+          <ReviewStars stars={stars} size={hasPhotos ? 20 : 26} />
           {notes ? (
             <CardText
               variant={hasPhotos ? 'small' : 'body'}
