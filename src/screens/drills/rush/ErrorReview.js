@@ -1,8 +1,9 @@
+import { LessonLinkRow } from '../../../components/LessonLinkRow';
+import { ListCard } from '../../../components/ListCard';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { RUSH_DRINKS } from '../../../domain/rush/menu';
 import { groupErrorsByRule } from '../../../domain/rush/score';
 import { formatCount } from '../../../domain/text/formatCount';
-import { LessonLink } from '../LessonLink';
 import { RuleCard } from './RuleCard';
 
 export function ErrorReview({ errors }) {
@@ -14,7 +15,9 @@ export function ErrorReview({ errors }) {
         const note = `${formatCount(errorCount, 'error')} · ${drinkNames}`;
         return <RuleCard key={ruleId} ruleId={ruleId} note={note} />;
       })}
-      <LessonLink lessonId="order-sequencing" />
+      <ListCard>
+        <LessonLinkRow lessonId="order-sequencing" />
+      </ListCard>
     </>
   );
 }

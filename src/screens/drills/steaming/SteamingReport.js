@@ -1,11 +1,11 @@
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
+import { LessonLinkRow } from '../../../components/LessonLinkRow';
 import { ListCard } from '../../../components/ListCard';
 import { formatDecimal } from '../../../domain/numbers/decimal';
 import { getAdvice } from '../../../domain/steaming/feedback';
 import { COLD_LIMIT_C, SCALDING_LIMIT_C } from '../../../domain/steaming/milk';
 import { CAPPED_SCORE, scoreRun } from '../../../domain/steaming/score';
-import { LessonLink } from '../LessonLink';
 import { DrillScoreCard } from '../results/DrillScoreCard';
 import { formatSteamingSettings } from '../results/formatResult';
 import { GradeRow } from './GradeRow';
@@ -42,7 +42,9 @@ export function SteamingReport({ result }) {
           <GradeRow key={grade.markId} grade={grade} />
         ))}
       </ListCard>
-      <LessonLink lessonId={LESSON_IDS_BY_MARK_ID[advice.markId] ?? 'steaming-technique'} />
+      <ListCard>
+        <LessonLinkRow lessonId={LESSON_IDS_BY_MARK_ID[advice.markId] ?? 'steaming-technique'} />
+      </ListCard>
     </>
   );
 }

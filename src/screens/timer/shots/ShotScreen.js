@@ -5,12 +5,12 @@ import { Button } from '../../../components/Button';
 import { ButtonRow } from '../../../components/ButtonRow';
 import { HeroCard } from '../../../components/HeroCard';
 import { IconButton } from '../../../components/IconButton';
+import { LessonLinkRow } from '../../../components/LessonLinkRow';
 import { ListCard } from '../../../components/ListCard';
 import { ListRow } from '../../../components/ListRow';
 import { NotFoundScreen } from '../../../components/screen/NotFoundScreen';
 import { Screen } from '../../../components/screen/Screen';
 import { SPACING } from '../../../constants/theme';
-import { getLesson } from '../../../curriculum/outline';
 import { formatWeights, isRecipeInRange } from '../../../domain/recipe/recipeFields';
 import { getNextRecipe, suggestChange } from '../../../domain/shots/suggestChange';
 import { useBrewRecipe } from '../../../hooks/useBrewRecipe';
@@ -63,12 +63,7 @@ function ShotDetails({ navigation, shot, shotsSoFar }) {
       </HeroCard>
       <ListCard>
         <ListRow {...getShotRowProps(shot)} />
-        <ListRow
-          icon="book-outline"
-          title={getLesson(suggestion.lessonId).title}
-          subtitle="The lesson that explains why"
-          onPress={() => navigation.navigate('Lesson', { lessonId: suggestion.lessonId })}
-        />
+        <LessonLinkRow lessonId={suggestion.lessonId} subtitle="The lesson that explains why" />
       </ListCard>
       {shotsSoFar.length > 1 && <ShotChart shots={shotsSoFar} />}
     </Screen>
