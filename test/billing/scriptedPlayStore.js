@@ -2,7 +2,7 @@ import { getProductId } from '../../src/billing/plans';
 import { createEventEmitter } from './createEventEmitter';
 
 // Declared apart from the adapter's own constants, so that a wrong value there fails a test.
-export const PLAY_CODES = {
+const PLAY_CODES = {
   SERVICE_DISCONNECTED: -1,
   OK: 0,
   USER_CANCELED: 1,

@@ -14,7 +14,7 @@ function countLessons(module, records, fieldName) {
 }
 
 /** Returns `{ module, doneCount, unopenedCount, bestScore, isPassed }`; `bestScore` may be null. */
-export function summarizeModule(module, records, attempts) {
+function summarizeModule(module, records, attempts) {
   const moduleAttempts = attempts.filter((attempt) => attempt.moduleId === module.id);
   const scores = moduleAttempts.map((attempt) => attempt.score);
   return {
