@@ -37,6 +37,15 @@ defineScreens([
     ...IN_PROGRESS,
     prepare: (page) => page.getByRole('button', { name: 'More depth' }).scrollIntoViewIfNeeded(),
   },
+  {
+    name: 'lesson-diagram',
+    path: '/lessons/rosetta',
+    billing: 'yearly',
+    prepare: (page) =>
+      page
+        .getByTestId('lesson-diagram')
+        .evaluate((element) => element.scrollIntoView({ block: 'center' })),
+  },
   { name: 'lesson-more', path: '/lessons/dialing-in?tier=more' },
   { name: 'lesson-references', path: '/lessons/coffee-plant?tier=references' },
   {
