@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlatList, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { SPACING } from '../constants/theme';
 import { useCollection, useModelData } from '../hooks/useCollection';
@@ -9,7 +9,7 @@ import { EmptyState } from './EmptyState';
 import { IconButton } from './IconButton';
 import { ListRow } from './ListRow';
 import { Row } from './Row';
-import { PAGE_CONTENT_STYLE } from './screen/Screen';
+import { PageList } from './screen/PageList';
 
 /**
  * The records of `model`, newest first, each with a delete button. It scrolls itself, so its Screen
@@ -61,10 +61,9 @@ export function RecordList({
   }
 
   return (
-    <FlatList
+    <PageList
       data={[...records].reverse()}
       renderItem={renderRecord}
-      contentContainerStyle={PAGE_CONTENT_STYLE}
       ListHeaderComponent={records.length > 0 ? header : null}
       ListEmptyComponent={<EmptyState onAction={() => navigation.goBack()} {...emptyState} />}
     />

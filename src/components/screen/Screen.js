@@ -24,7 +24,7 @@ export const PAGE_CONTENT_STYLE = {
  * - `title` adds a bar with a back button (`backIcon`, `onBack`) and an optional `action`.
  * - `cover` is a Cover that runs under the status bar, instead of the bar.
  * - `footer` stays pinned at the bottom, above the keyboard.
- * - `isScrollable={false}` leaves `children` to scroll themselves, as a FlatList does.
+ * - `isScrollable={false}` leaves `children` to scroll themselves, as a PageList does.
  */
 export function Screen({
   title,

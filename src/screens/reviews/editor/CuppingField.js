@@ -1,11 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { FlatList } from 'react-native';
 
 import { IconButton } from '../../../components/IconButton';
 import { ListCard } from '../../../components/ListCard';
 import { ListRow } from '../../../components/ListRow';
-import { PAGE_CONTENT_STYLE } from '../../../components/screen/Screen';
+import { PageList } from '../../../components/screen/PageList';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { useCollection, useModelData } from '../../../hooks/useCollection';
 import { cuppingSessionModel } from '../../../storage/models/cuppingSession';
@@ -65,9 +64,8 @@ export function CuppingField({ sessionId, onChange }) {
       )}
       {isPickerOpen && (
         <ModalScreen title="Past sessions" onClose={() => setIsPickerOpen(false)}>
-          <FlatList
+          <PageList
             data={[...sessions].reverse()}
-            contentContainerStyle={PAGE_CONTENT_STYLE}
             renderItem={({ item: session }) => (
               <CuppingSessionRow session={session} onPress={() => selectSession(session)} />
             )}

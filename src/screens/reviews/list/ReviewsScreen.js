@@ -1,11 +1,10 @@
 import { useMemo } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
 
 import { EmptyState } from '../../../components/EmptyState';
 import { IconButton } from '../../../components/IconButton';
-import { PAGE_CONTENT_STYLE, Screen } from '../../../components/screen/Screen';
+import { PageList } from '../../../components/screen/PageList';
+import { Screen } from '../../../components/screen/Screen';
 import { TabHeader } from '../../../components/screen/TabHeader';
-import { SPACING } from '../../../constants/theme';
 import { createListRows } from '../../../domain/reviews/listRows';
 import { useModelData } from '../../../hooks/useCollection';
 import { reviewModel } from '../../../storage/models/review';
@@ -14,9 +13,6 @@ import { ReviewRow } from './ReviewRow';
 
 // Enough rows without photos to fill the tallest phone.
 const INITIAL_ROW_COUNT = 8;
-
-// Two screens above and below the viewport. Each mounted row can hold decoded photos.
-const WINDOW_SIZE = 5;
 
 const getRowKey = ({ review }) => review.id;
 const renderRow = ({ item }) => <ReviewRow {...item} />;
@@ -28,14 +24,11 @@ export function ReviewsScreen({ navigation }) {
 
   return (
     <Screen isScrollable={false}>
-      <FlatList
+      <PageList
         data={rows}
         keyExtractor={getRowKey}
         renderItem={renderRow}
         initialNumToRender={INITIAL_ROW_COUNT}
-        windowSize={WINDOW_SIZE}
-        contentContainerStyle={PAGE_CONTENT_STYLE}
-        ListHeaderComponentStyle={styles.header}
         ListHeaderComponent={
           <>
             <TabHeader
@@ -61,7 +54,3 @@ export function ReviewsScreen({ navigation }) {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  header: { gap: SPACING.md },
-});
