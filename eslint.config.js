@@ -78,6 +78,20 @@ const featureZones = fs.readdirSync(path.join(__dirname, 'src/screens')).map((fe
   message: 'Move code that several features use to src/components/ or src/hooks/.',
 }));
 
+const ILLUSTRATIONS_DIRECTORY = './src/diagrams/illustrations';
+const illustrationZones = [
+  {
+    target: ['./src/diagrams/controls', './src/diagrams/parts', './src/diagrams/svg'],
+    from: ILLUSTRATIONS_DIRECTORY,
+  },
+  ...fs.readdirSync(path.join(__dirname, ILLUSTRATIONS_DIRECTORY)).map((moduleId) => ({
+    target: `${ILLUSTRATIONS_DIRECTORY}/${moduleId}`,
+    from: ILLUSTRATIONS_DIRECTORY,
+    except: [`./${moduleId}`],
+    message: 'Move code that several modules use to src/diagrams/parts/ or src/diagrams/svg/.',
+  })),
+];
+
 module.exports = defineConfig([
   { ignores: ['**/dist/', '**/.expo/', 'coverage/', 'src/curriculum/generated/'] },
   expoConfig,
@@ -101,6 +115,7 @@ module.exports = defineConfig([
             { target: '.', from: ['./dev', './test', './bench'] },
             { target: './src/domain', from: './src', except: ['./domain', './constants'] },
             ...featureZones,
+            ...illustrationZones,
           ],
         },
       ],

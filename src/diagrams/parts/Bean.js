@@ -1,7 +1,7 @@
 import { G, Path } from 'react-native-svg';
 
 import { MATERIALS } from '../../constants/materials';
-import { mapColor, mapRange } from '../svg/interpolation';
+import { mapColor, mapRange, mixColors } from '../svg/interpolation';
 import { Shaded } from '../svg/Shaded';
 
 /** Named values of a bean's `roast`, which is continuous from 0 to 1. */
@@ -20,10 +20,6 @@ const EDGE_COLOR = 'rgba(160, 120, 84, 0.55)';
 
 export function getRoastColor(roast) {
   return mapColor(roast, ROAST_STOPS, BODY_COLORS);
-}
-
-function mixColors(color, otherColor, fraction) {
-  return mapColor(fraction, [0, 1], [color, otherColor]);
 }
 
 /**

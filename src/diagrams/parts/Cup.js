@@ -7,11 +7,11 @@ import { Shaded } from '../svg/Shaded';
 const WALL_THICKNESS = 3.5;
 const BASE_THICKNESS = 7;
 
-/** Returns the `layers` of an espresso with crema that fills `fraction` of a Cup. */
-export function createEspressoLayers(fraction) {
+/** Returns the `layers` of an espresso. Each fraction is a share of the Cup's inner height. */
+export function createEspressoLayers(liquidFraction, cremaFraction = liquidFraction / 4) {
   return [
-    { colors: [MATERIALS.coffee, MATERIALS.espresso], fraction: fraction * 0.8 },
-    { colors: [MATERIALS.crema, MATERIALS.cremaDark], fraction: fraction * 0.2 },
+    { colors: [MATERIALS.coffee, MATERIALS.espresso], fraction: liquidFraction },
+    { colors: [MATERIALS.crema, MATERIALS.cremaDark], fraction: cremaFraction },
   ];
 }
 

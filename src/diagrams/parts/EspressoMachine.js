@@ -3,7 +3,9 @@ import { Circle, Ellipse, G, Path, Rect } from 'react-native-svg';
 import { MATERIALS } from '../../constants/materials';
 import { createCirclesPath } from '../svg/paths';
 import { Shaded } from '../svg/Shaded';
-import { CHROME_COLORS, Portafilter } from './Portafilter';
+import { CHROME_COLORS } from './metalColors';
+import { Portafilter } from './Portafilter';
+import { SteamWand } from './SteamWand';
 
 const PAINT_COLORS = [MATERIALS.cherryLight, MATERIALS.cherry];
 const BUTTONS_PATH = createCirclesPath([148, 159, 170].map((x) => ({ x, y: 82, radius: 3.6 })));
@@ -48,17 +50,6 @@ function Gauge({ pressureBar }) {
   );
 }
 
-function SteamWand() {
-  return (
-    <G fill="none" strokeLinecap="round" strokeLinejoin="round">
-      <Path d="M32 98v10l-12 9-6 30" stroke={MATERIALS.iron} strokeWidth={5.5} />
-      <Path d="M32 98v10l-12 9-6 30" stroke={MATERIALS.steelLight} strokeWidth={3.2} />
-      <Path d="M19.5 120l-2 10" stroke={MATERIALS.iron} strokeWidth={7} />
-      <Path d="M14.5 145l-1 5" stroke={MATERIALS.steelDark} strokeWidth={6} />
-    </G>
-  );
-}
-
 /**
  * A one-group machine from the front, with its top left corner at (`x`, `y`). At `scale` 1 it is 190
  * by 200, with the group at (90, 106), the wand tip at (13, 152) and the drip tray at y = 176.
@@ -79,7 +70,19 @@ export function EspressoMachine({ x, y, scale = 1, pressureBar = 0, children }) 
         height={82}
       />
       <Shaded d="M24 96h8v82h-8zM174 96h8v82h-8z" colors={PAINT_COLORS} />
-      <SteamWand />
+      <Path
+        d="M32 98v10l-12 9"
+        fill="none"
+        stroke={MATERIALS.steelDark}
+        strokeWidth={4.5}
+        strokeLinecap="round"
+        strokeLinejoin="round"
+      />
+      <SteamWand
+        transform="translate(13 152) rotate(11) scale(0.55)"
+        length={64}
+        gripDistance={46}
+      />
       <Shaded as={Rect} colors={PAINT_COLORS} y={20} width={190} height={80} rx={12} />
       <Shaded
         as={Rect}

@@ -26,15 +26,35 @@ const STAMENS_PATH = createCirclesPath(
 );
 
 /** Positions `children`, which are drawn 60 units across around the origin. */
-export function FoodFrame({ x, y, size, children }) {
+export function FoodFrame({ x = 0, y = 0, size = NATIVE_SIZE, children }) {
   return <G transform={`translate(${x} ${y}) scale(${size / NATIVE_SIZE})`}>{children}</G>;
 }
 
-export function Lemon(props) {
+export function Lemon({ rindColor = '#e3b712', fleshColor = '#f2cc2e', ...props }) {
   return (
     <FoodFrame {...props}>
-      <Circle r={27} fill="#fffbe0" stroke="#e3b712" strokeWidth={4} />
-      <Shaded d={LEMON_SEGMENTS_PATH} colors={['#fdf0a0', '#f2cc2e']} direction="radial" />
+      <Circle r={27} fill="#fffbe0" stroke={rindColor} strokeWidth={4} />
+      <Shaded d={LEMON_SEGMENTS_PATH} colors={['#fdf0a0', fleshColor]} direction="radial" />
+    </FoodFrame>
+  );
+}
+
+export function Almond({ rotation, ...props }) {
+  return (
+    <FoodFrame {...props}>
+      <G transform={`rotate(${rotation})`}>
+        <Shaded
+          d="M0-27C14-14 18 4 12 17 7 27-7 27-12 17-18 4-14-14 0-27z"
+          colors={['#d08f52', '#8f5023']}
+          direction="sphere"
+        />
+        <Path
+          d="M0-18v36M-5-12q-5 14-2 26M5-12q5 14 2 26"
+          fill="none"
+          stroke={MATERIALS.coffee}
+          strokeOpacity={0.5}
+        />
+      </G>
     </FoodFrame>
   );
 }

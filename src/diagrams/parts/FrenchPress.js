@@ -4,14 +4,9 @@ import { MATERIALS } from '../../constants/materials';
 import { Clip } from '../svg/Clip';
 import { Shaded } from '../svg/Shaded';
 import { GroundsLayer } from './GroundsLayer';
+import { CHROME_COLORS } from './metalColors';
 
 const BEAKER_PATH = 'M-52-136H44V-14Q44-6 36-6H-36Q-44-6-44-14V-123z';
-const STEEL_COLORS = [
-  MATERIALS.steelDark,
-  MATERIALS.steelLight,
-  MATERIALS.steel,
-  MATERIALS.steelDark,
-];
 const FLOOR_Y = -10;
 const DEPTH = 108;
 const RAISED_MESH_Y = -127;
@@ -39,7 +34,7 @@ function Plunger({ depth }) {
       />
       <Shaded
         d="M-47-135v-5h3C-36-158 36-158 44-140h3v5z"
-        colors={STEEL_COLORS}
+        colors={CHROME_COLORS}
         direction="right"
       />
       <Shaded
@@ -121,7 +116,7 @@ export function FrenchPress({
       <Plunger depth={plungerDepth} />
       <Shaded
         d="M-46-12H41V-118h5V-6l3 6H37l-3-4H-34l-3 4H-49l3-6z"
-        colors={STEEL_COLORS}
+        colors={CHROME_COLORS}
         direction="right"
       />
     </G>

@@ -3,15 +3,7 @@ import { G, Path, Rect } from 'react-native-svg';
 import { MATERIALS } from '../../constants/materials';
 import { Clip } from '../svg/Clip';
 import { Shaded } from '../svg/Shaded';
-
-/** The gradient across a polished steel cylinder. */
-export const CHROME_COLORS = [
-  MATERIALS.steelDark,
-  MATERIALS.steelLight,
-  MATERIALS.steel,
-  MATERIALS.steel,
-  MATERIALS.steelDark,
-];
+import { CHROME_COLORS } from './metalColors';
 
 const BASKET_INTERIOR = 'M-27.5 0V20q0 4 4 4h47q4 0 4-4V0z';
 

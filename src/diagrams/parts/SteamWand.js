@@ -2,9 +2,9 @@ import { G, Path, Rect } from 'react-native-svg';
 
 import { MATERIALS } from '../../constants/materials';
 import { Shaded } from '../svg/Shaded';
+import { CHROME_COLORS } from './metalColors';
 
-const { iron, steel, steelDark, steelLight } = MATERIALS;
-const STEEL_COLORS = [steelDark, steelLight, steel, steelDark];
+const { iron, steelDark } = MATERIALS;
 const GRIP_LENGTH = 30;
 const JET_PATH = 'M-3 2-14 24Q-8 27-6 21zM0 3-4 29Q0 33 4 29zM3 2 14 24Q8 27 6 21z';
 
@@ -29,7 +29,7 @@ export function SteamWand({
         width={8}
         height={length - 12}
         rx={2}
-        colors={STEEL_COLORS}
+        colors={CHROME_COLORS}
         direction="right"
         stroke={iron}
         strokeWidth={0.6}
@@ -48,7 +48,7 @@ export function SteamWand({
       />
       <Shaded
         d="M-6-18H6V-6Q6 0 0 0T-6-6z"
-        colors={STEEL_COLORS}
+        colors={CHROME_COLORS}
         direction="right"
         stroke={iron}
         strokeWidth={0.8}

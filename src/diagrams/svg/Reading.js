@@ -2,15 +2,15 @@ import { G } from 'react-native-svg';
 
 import { Label } from './Label';
 
-/** A value above its name, centered vertically on `y`. */
-export function Reading({ x, y, value, name, anchor = 'start', color = 'text' }) {
+/** A `label` above its `value` in bold type of `size`. The pair is centered vertically on `y`. */
+export function Reading({ x, y, label, value, anchor = 'start', size = 17, color = 'text' }) {
   return (
     <G>
-      <Label x={x} y={y - 9} anchor={anchor} size={17} isStrong color={color}>
-        {value}
+      <Label x={x} y={y - 10} anchor={anchor}>
+        {label}
       </Label>
-      <Label x={x} y={y + 10} anchor={anchor}>
-        {name}
+      <Label x={x} y={y + size / 2} anchor={anchor} size={size} color={color} isStrong>
+        {value}
       </Label>
     </G>
   );

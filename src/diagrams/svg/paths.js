@@ -17,6 +17,20 @@ export function createCirclesPath(circles) {
     .join('');
 }
 
+/** Returns the path of a rectangle with rounded corners, for a Clip. */
+export function createRoundedRectPath({ x = 0, y = 0, width, height, radius = 14 }) {
+  const arc = `a${radius} ${radius} 0 0 1`;
+  const innerWidth = width - 2 * radius;
+  const innerHeight = height - 2 * radius;
+  return [
+    `M${x + radius} ${y}`,
+    `h${innerWidth}${arc} ${radius} ${radius}`,
+    `v${innerHeight}${arc} ${-radius} ${radius}`,
+    `h${-innerWidth}${arc} ${-radius} ${-radius}`,
+    `v${-innerHeight}${arc} ${radius} ${-radius}z`,
+  ].join('');
+}
+
 /** Returns `count` repeatable `{ x, y, size }` values from 0 to 1, for grounds and bubbles. */
 export function createScatter(count, seed) {
   const getRandomNumber = createSeededRandom(seed);

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { Circle, G, Path, Rect } from 'react-native-svg';
+import { Circle, G, Path } from 'react-native-svg';
 
 import { MATERIALS } from '../../../constants/materials';
 import { useTheme } from '../../../context/theme';
@@ -9,6 +9,7 @@ import { ParameterSlider } from '../../controls/ParameterSlider';
 import { getStage } from '../../controls/SequenceScrubber';
 import { Diagram } from '../../Diagram';
 import { Cup } from '../../parts/Cup';
+import { IceCubes } from '../../parts/IceCubes';
 import { Label } from '../../svg/Label';
 import { ColdBrewJar, getColdBrewColors } from './ColdBrewJar';
 
@@ -17,11 +18,6 @@ const START_HOUR_OF_DAY = 16;
 const HOURS_PER_DAY = 24;
 const NIGHT_SKY_COLOR = '#2c3557';
 const GLASS_X = 228;
-const ICE_CUBES = [
-  { x: -15, y: -90, angle: -14 },
-  { x: 16, y: -82, angle: 18 },
-  { x: -6, y: -58, angle: 34 },
-];
 
 const STAGES = [
   {
@@ -115,21 +111,7 @@ export default function ColdAndBatchBrewDiagram() {
           isTumbler
           layers={[{ colors: getColdBrewColors(hours), fraction: 0.86 }]}
         >
-          {ICE_CUBES.map(({ x, y, angle }) => (
-            <Rect
-              key={angle}
-              x={-12}
-              y={-12}
-              width={24}
-              height={24}
-              rx={5}
-              transform={`translate(${x} ${y}) rotate(${angle})`}
-              fill={MATERIALS.highlight}
-              stroke={MATERIALS.milk}
-              strokeOpacity={0.7}
-              strokeWidth={0.8}
-            />
-          ))}
+          <IceCubes surfaceY={-98} />
         </Cup>
         <Label x={GLASS_X} y={208} isStrong color="text">
           {stage.taste}

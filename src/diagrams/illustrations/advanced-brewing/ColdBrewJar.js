@@ -2,6 +2,7 @@ import { Ellipse, G, Path, Rect } from 'react-native-svg';
 
 import { MATERIALS } from '../../../constants/materials';
 import { GroundsLayer } from '../../parts/GroundsLayer';
+import { CHROME_COLORS } from '../../parts/metalColors';
 import { Clip } from '../../svg/Clip';
 import { mapColor, mapRange } from '../../svg/interpolation';
 import { Label } from '../../svg/Label';
@@ -61,7 +62,7 @@ export function ColdBrewJar({ x, y, hours }) {
         width={92}
         height={19}
         rx={4}
-        colors={[MATERIALS.steelDark, MATERIALS.steelLight, MATERIALS.steel, MATERIALS.steelDark]}
+        colors={CHROME_COLORS}
         direction="right"
       />
       <Path d="M-46-187l92-2M-46-180l92-2" stroke={MATERIALS.steelDark} />

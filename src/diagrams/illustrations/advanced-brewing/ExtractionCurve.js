@@ -1,7 +1,8 @@
-import { Circle, G, Path, Rect } from 'react-native-svg';
+import { G, Path, Rect } from 'react-native-svg';
 
 import { useTheme } from '../../../context/theme';
 import { IDEAL_EY_RANGE } from '../../../domain/extraction/extractionZone';
+import { ChartMarker } from '../../svg/ChartMarker';
 import { Label } from '../../svg/Label';
 import { createLinePath } from '../../svg/paths';
 import { Reading } from '../../svg/Reading';
@@ -29,7 +30,7 @@ export function ExtractionCurve({ seconds }) {
         x={PLOT.left}
         y={34}
         value={`${Math.round(estimateEyPct(seconds))}%`}
-        name="Extraction"
+        label="Extraction"
       />
       <Rect
         x={PLOT.left}
@@ -60,22 +61,15 @@ export function ExtractionCurve({ seconds }) {
         strokeWidth={3}
         strokeLinecap="round"
       />
-      <Circle
-        cx={markerX}
-        cy={markerY}
-        r={5}
-        fill={colors.primary}
-        stroke={colors.surface}
-        strokeWidth={1.5}
-      />
+      <ChartMarker x={markerX} y={markerY} />
       <Label x={PLOT.left} y={206}>
         0
       </Label>
       <Label x={getTimeX(BREAK_SECONDS)} y={206}>
-        4
+        {BREAK_SECONDS / 60}
       </Label>
       <Label x={PLOT.right} y={206} anchor="end">
-        9 min
+        {`${END_SECONDS / 60} min`}
       </Label>
     </G>
   );

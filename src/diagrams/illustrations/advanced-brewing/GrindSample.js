@@ -1,13 +1,12 @@
-import { Circle, G, Path } from 'react-native-svg';
+import { G, Path } from 'react-native-svg';
 
 import { MATERIALS } from '../../../constants/materials';
-import { Clip } from '../../svg/Clip';
+import { Magnifier } from '../../parts/Magnifier';
 import { createCirclesPath, createLinePath, createScatter } from '../../svg/paths';
 import { getSpiralPoint } from '../../svg/spiral';
 import { calculateFinesShare } from './grindModel';
 
 const RADIUS = 54;
-const DISH_PATH = createCirclesPath([{ x: 0, y: 0, radius: RADIUS }]);
 const UNITS_PER_UM = 0.009;
 const MIN_PARTICLE_RADIUS = 0.7;
 const CORNER_COUNT = 6;
@@ -44,8 +43,7 @@ export function GrindSample({ x, y, peakUm }) {
   return (
     <G transform={`translate(${x} ${y})`}>
       <Path d="M44 36 72 58" stroke={MATERIALS.wood} strokeWidth={10} strokeLinecap="round" />
-      <Circle r={RADIUS} fill={MATERIALS.foam} />
-      <Clip d={DISH_PATH}>
+      <Magnifier x={0} y={0} radius={RADIUS} backgroundColor={MATERIALS.foam}>
         <Path d={createCirclesPath(fines)} fill={MATERIALS.cremaDark} />
         <Path d={particles.map(createLinePath).join('')} fill={MATERIALS.grounds} />
         <Path
@@ -53,9 +51,7 @@ export function GrindSample({ x, y, peakUm }) {
           fill={MATERIALS.coffeeLight}
           opacity={0.6}
         />
-      </Clip>
-      <Circle r={RADIUS} fill="none" stroke={MATERIALS.steelDark} strokeWidth={5} />
-      <Circle r={RADIUS} fill="none" stroke={MATERIALS.steel} strokeWidth={2} />
+      </Magnifier>
     </G>
   );
 }

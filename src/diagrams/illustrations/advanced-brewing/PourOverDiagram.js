@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { Circle, G, Path, Rect } from 'react-native-svg';
+import { Circle, G, Path } from 'react-native-svg';
 
 import { MATERIALS } from '../../../constants/materials';
 import { useTheme } from '../../../context/theme';
@@ -7,13 +7,14 @@ import { formatClock } from '../../../domain/time/formatClock';
 import { Canvas } from '../../Canvas';
 import { getStage, SequenceScrubber } from '../../controls/SequenceScrubber';
 import { Diagram } from '../../Diagram';
+import { DigitalScale } from '../../parts/DigitalScale';
 import { Dripper, getConeY } from '../../parts/Dripper';
+import { GooseneckKettle } from '../../parts/GooseneckKettle';
 import { Arrow } from '../../svg/Arrow';
+import { CheckBadge } from '../../svg/CheckBadge';
 import { mapRange } from '../../svg/interpolation';
 import { Label } from '../../svg/Label';
 import { createCirclesPath, createScatter } from '../../svg/paths';
-import { Shaded } from '../../svg/Shaded';
-import { GooseneckKettle } from './GooseneckKettle';
 import { getPourOverState, POUR_OVER_STAGES } from './pourOverStages';
 
 const DRIPPER = { x: 204, y: 270 };
@@ -47,31 +48,6 @@ function Slurry({ state, progress }) {
   );
 }
 
-function BrewScale({ elapsedSeconds, pouredG }) {
-  return (
-    <G transform={`translate(${DRIPPER.x} ${DRIPPER.y})`}>
-      <Rect x={-70} width={140} height={5} rx={2} fill={MATERIALS.steel} />
-      <Shaded
-        as={Rect}
-        x={-76}
-        y={5}
-        width={152}
-        height={27}
-        rx={6}
-        colors={[MATERIALS.iron, '#2b2825']}
-        stroke={MATERIALS.steelDark}
-        strokeWidth={0.6}
-      />
-      <Label x={-60} y={18} anchor="start" size={15} isStrong color={MATERIALS.milk}>
-        {formatClock(elapsedSeconds)}
-      </Label>
-      <Label x={60} y={18} anchor="end" size={15} isStrong color={MATERIALS.milk}>
-        {`${pouredG} g`}
-      </Label>
-    </G>
-  );
-}
-
 /** The stages of the brew, ticked up to `currentIndex`. The last stage is the result, not a step. */
 function StageList({ currentIndex }) {
   const { colors } = useTheme();
@@ -80,10 +56,7 @@ function StageList({ currentIndex }) {
     const isDone = index < currentIndex;
     return (
       <G key={title} transform={`translate(12 ${172 + index * 29})`}>
-        <Circle r={8} fill={isDone ? colors.success : colors.track} />
-        {isDone ? (
-          <Path d="M-4 0l3 3 5-6" fill="none" stroke={colors.surface} strokeWidth={2} />
-        ) : null}
+        {isDone ? <CheckBadge /> : <Circle r={8} fill={colors.track} />}
         {isCurrent ? <Circle r={5} fill={colors.primary} /> : null}
         <Label
           x={15}
@@ -104,8 +77,8 @@ export default function PourOverDiagram() {
   const stage = getStage(POUR_OVER_STAGES, progress);
   const state = getPourOverState(progress);
   const spiralOffsetX = state.isPouring ? Math.sin(progress * 70) * 12 : 0;
-  const spoutX = mapRange(state.tiltDeg, [0, 18], [152, DRIPPER.x - 14]) + spiralOffsetX;
-  const spoutY = mapRange(state.tiltDeg, [0, 18], [24, SPOUT_Y]);
+  const spoutX = mapRange(state.tiltDegrees, [0, 18], [152, DRIPPER.x - 14]) + spiralOffsetX;
+  const spoutY = mapRange(state.tiltDegrees, [0, 18], [24, SPOUT_Y]);
 
   return (
     <Diagram hint="Drag through the brew" caption={stage}>
@@ -133,9 +106,12 @@ export default function PourOverDiagram() {
         ) : null}
         {state.isSwirling ? <Arrow from={[170, 70]} via={[204, 92]} to={[240, 70]} /> : null}
         {state.isSwirling ? <Arrow from={[238, 60]} via={[204, 42]} to={[172, 60]} /> : null}
-        <GooseneckKettle x={spoutX} y={spoutY} tiltDeg={state.tiltDeg} />
+        <GooseneckKettle x={spoutX} y={spoutY} tiltDegrees={state.tiltDegrees} />
         <StageList currentIndex={POUR_OVER_STAGES.indexOf(stage)} />
-        <BrewScale elapsedSeconds={state.elapsedSeconds} pouredG={state.pouredG} />
+        <DigitalScale
+          {...DRIPPER}
+          readings={[formatClock(state.elapsedSeconds), `${state.pouredG} g`]}
+        />
       </Canvas>
       <SequenceScrubber
         label="Brew"

@@ -1,9 +1,8 @@
 import { Circle, Ellipse, G, Path } from 'react-native-svg';
 
 import { MATERIALS } from '../../../constants/materials';
+import { COPPER_COLORS } from '../../parts/metalColors';
 import { Shaded } from '../../svg/Shaded';
-
-const COPPER_COLORS = ['#9c5228', '#f0b184', '#c9763f', '#8a4520'];
 
 /** A copper Turkish coffee pot, standing on (`x`, `y`). */
 export function Cezve({ x, y }) {

@@ -108,9 +108,9 @@ export default function StrengthAndExtractionDiagram() {
           isTumbler
           layers={[{ colors: coffeeColors, fraction: 0.85 }]}
         />
-        <Reading x={70} y={42} value={tdsText} name="Strength" />
+        <Reading x={70} y={42} value={tdsText} label="Strength" />
         <Particle eyPct={brew.eyPct} />
-        <Reading x={226} y={42} value={eyText} name="Extraction" />
+        <Reading x={226} y={42} value={eyText} label="Extraction" />
         <ControlChart layout={LAYOUT} ratio={brew.eyPct / brew.tdsPct} />
       </Canvas>
     </Diagram>

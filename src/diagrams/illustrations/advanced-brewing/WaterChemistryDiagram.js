@@ -8,7 +8,7 @@ import { Diagram } from '../../Diagram';
 import { mapRange } from '../../svg/interpolation';
 import { Label } from '../../svg/Label';
 import { ALKALINITY, describeWater, HARDNESS } from './waterCaptions';
-import { AcidityGlass, Boiler } from './WaterEffects';
+import { AcidityGlass, WornBoiler } from './WaterEffects';
 
 const REGION = { left: 44, top: 122, right: 288, bottom: 262 };
 const X_STOPS = [REGION.left, REGION.right];
@@ -128,7 +128,7 @@ export default function WaterChemistryDiagram() {
         <Label x={72} y={104} isStrong color="text">
           {description.tasteLabel}
         </Label>
-        <Boiler
+        <WornBoiler
           x={218}
           y={52}
           scaleLevel={estimateScaleLevel(water)}

@@ -67,7 +67,7 @@ export function getPourOverState(progress) {
       [0, 1, 1, 0.4, 0]
     ),
     churnLevel: mapRange(progress, [firstPourStart, 0.34, drawdownStart, 0.9], [0, 1, 1, 0]),
-    tiltDeg: mapRange(
+    tiltDegrees: mapRange(
       progress,
       [0, 0.01, BLOOM_POUR_END, 0.12, 0.23, firstPourStart, swirlStart, 0.69],
       [0, 18, 18, 0, 0, 18, 21, 0]

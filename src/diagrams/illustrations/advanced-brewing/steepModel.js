@@ -1,7 +1,17 @@
-export const BREAK_SECONDS = 240;
-export const SETTLE_SECONDS = 270;
-export const PRESS_SECONDS = 510;
-export const END_SECONDS = 540;
+import { BREW_METHODS } from '../../../domain/recipe/brewMethods';
+import { createStages, getDurationMs } from '../../../domain/timer/stages';
+
+const TIMER_STAGES = createStages(BREW_METHODS.frenchpress.defaultRecipe);
+
+function getStartSeconds(stageLabel) {
+  const stageIndex = TIMER_STAGES.findIndex(({ label }) => label === stageLabel);
+  return getDurationMs(TIMER_STAGES.slice(0, stageIndex)) / 1000;
+}
+
+export const BREAK_SECONDS = getStartSeconds('Break and skim');
+export const SETTLE_SECONDS = getStartSeconds('Settle');
+export const PRESS_SECONDS = getStartSeconds('Press');
+export const END_SECONDS = getDurationMs(TIMER_STAGES) / 1000;
 export const STEP_SECONDS = 10;
 export const EQUILIBRIUM_EY_PCT = 21;
 

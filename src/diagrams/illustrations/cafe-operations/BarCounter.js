@@ -2,6 +2,7 @@ import { memo } from 'react';
 import { Circle, G, Path, Rect } from 'react-native-svg';
 
 import { MATERIALS } from '../../../constants/materials';
+import { CupTop } from '../../parts/CupTop';
 import { createCirclesPath, createScatter } from '../../svg/paths';
 import { Shaded } from '../../svg/Shaded';
 
@@ -15,14 +16,11 @@ const HOPPER_BEANS_PATH = createCirclesPath(
   }))
 );
 
-function CupFromAbove({ x, y, color }) {
+function ServedLatte({ x, y }) {
   return (
-    <G transform={`translate(${x} ${y})`}>
-      <Circle r={11.5} fill={MATERIALS.porcelainShade} stroke={MATERIALS.porcelainEdge} />
-      <Path d="M7 0h6" stroke={MATERIALS.porcelain} strokeWidth={3.5} strokeLinecap="round" />
-      <Circle r={7} fill={color} stroke={MATERIALS.porcelain} strokeWidth={2} />
-      <Path d="M0 3.5C-7-1-2-5 0-2 2-5 7-1 0 3.5z" fill={MATERIALS.milk} />
-    </G>
+    <CupTop transform={`translate(${x} ${y}) scale(0.09)`}>
+      <Path d="M0 52C-104-14-30-74 0-30 30-74 104-14 0 52z" fill={MATERIALS.milk} />
+    </CupTop>
   );
 }
 
@@ -179,8 +177,8 @@ export const BarCounter = memo(function BarCounter() {
         strokeWidth={2}
       />
       <Path d="M216 134h12M222 128v12" stroke={MATERIALS.steelLight} strokeWidth={2} />
-      <CupFromAbove x={256} y={104} color={MATERIALS.cremaDark} />
-      <CupFromAbove x={276} y={131} color={MATERIALS.crema} />
+      <ServedLatte x={256} y={104} />
+      <ServedLatte x={276} y={131} />
       <Circle
         cx={284}
         cy={100}

@@ -7,12 +7,12 @@ const FACES = {
   happy: {
     brows: 'M-14-9q4-4 9-1M5-10q5-3 9 1',
     mouth: 'M-8 10Q0 22 8 10z',
-    tiltDeg: 4,
+    tiltDegrees: 4,
     isMouthOpen: true,
   },
-  calm: { brows: 'M-14-8q4-3 9-1M5-9q5-2 9 1', mouth: 'M-6 12Q0 17 6 12', tiltDeg: 0 },
-  unsure: { brows: 'M-14-7l9-3M5-12q5-3 9 1', mouth: 'M-5 14q3-2 5 0t6-1', tiltDeg: -7 },
-  upset: { brows: 'M-14-10l9 4M5-6l9-4', mouth: 'M-6 16Q0 10 6 16', tiltDeg: 0 },
+  calm: { brows: 'M-14-8q4-3 9-1M5-9q5-2 9 1', mouth: 'M-6 12Q0 17 6 12', tiltDegrees: 0 },
+  unsure: { brows: 'M-14-7l9-3M5-12q5-3 9 1', mouth: 'M-5 14q3-2 5 0t6-1', tiltDegrees: -7 },
+  upset: { brows: 'M-14-10l9 4M5-6l9-4', mouth: 'M-6 16Q0 10 6 16', tiltDegrees: 0 },
 };
 
 const HAIRSTYLES = {
@@ -45,11 +45,11 @@ export function Character({
   const hair = HAIRSTYLES[hairstyle];
   return (
     <G transform={`translate(${x} ${y})`}>
-      <Path d={hair.back} fill={hairColor} transform={`rotate(${face.tiltDeg} 0 24)`} />
+      <Path d={hair.back} fill={hairColor} transform={`rotate(${face.tiltDegrees} 0 24)`} />
       <Path d="M-33 130V56Q-33 36-10 33H10Q33 36 33 56V130z" fill={shirtColor} />
       <Path d="M-8 20V34Q0 44 8 34V20z" fill={skinColor} />
       <Path d="M-8 20V29Q0 34 8 29V20z" fill={MATERIALS.shadow} />
-      <G transform={`rotate(${face.tiltDeg} 0 24)`}>
+      <G transform={`rotate(${face.tiltDegrees} 0 24)`}>
         <Path
           d={createCirclesPath([-23, 23].map((earX) => ({ x: earX, y: 3, radius: 4.5 })))}
           fill={skinColor}

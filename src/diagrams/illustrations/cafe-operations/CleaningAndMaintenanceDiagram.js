@@ -1,52 +1,24 @@
 import { memo, useState } from 'react';
-import { Circle, Ellipse, G, Path, Rect } from 'react-native-svg';
+import { Circle, G, Path } from 'react-native-svg';
 
-import { ChipGroup } from '../../../components/ChipGroup';
+import { SegmentedControl } from '../../../components/SegmentedControl';
 import { MATERIALS } from '../../../constants/materials';
 import { useTheme } from '../../../context/theme';
 import { Canvas } from '../../Canvas';
 import { Diagram } from '../../Diagram';
 import { EspressoMachine } from '../../parts/EspressoMachine';
-import { GroundsLayer } from '../../parts/GroundsLayer';
-import { Clip } from '../../svg/Clip';
+import { Grinder } from '../../parts/Grinder';
+import { Magnifier } from '../../parts/Magnifier';
 import { Label } from '../../svg/Label';
-import { createCirclesPath } from '../../svg/paths';
-import { Shaded } from '../../svg/Shaded';
 import { FilterCartridge } from './CleaningCloseUps';
 import { CLEANING_INTERVALS } from './cleaningIntervals';
 
 const CLOSE_UP = { y: 216, radius: 34 };
-const CLOSE_UP_PATH = createCirclesPath([{ x: 0, y: 0, radius: CLOSE_UP.radius }]);
-const HOPPER_PATH = 'M-26-144H26L23-116 9-100H-9L-23-116z';
-
-function Grinder({ x, y }) {
-  return (
-    <G transform={`translate(${x} ${y})`}>
-      <Ellipse rx={34} ry={3.5} fill={MATERIALS.shadow} />
-      <Clip d={HOPPER_PATH}>
-        <GroundsLayer x={-26} y={-130} width={52} height={30} />
-      </Clip>
-      <Path d={HOPPER_PATH} fill={MATERIALS.glass} stroke={MATERIALS.glassEdge} strokeWidth={1.5} />
-      <Rect x={-28} y={-149} width={56} height={6} rx={3} fill={MATERIALS.iron} />
-      <Shaded
-        d="M-17-96H17q6 0 6 6L27-4q0 4-4 4H-23q-4 0-4-4L-23-90q0-6 6-6z"
-        colors={['#3a3633', '#77726c', '#3a3633']}
-        direction="right"
-      />
-      <Rect x={-19} y={-101} width={38} height={8} rx={2} fill={MATERIALS.steel} />
-      <Rect x={-11} y={-78} width={22} height={12} rx={2} fill={MATERIALS.water} />
-      <Path
-        d="M-8-60H8L5-44H-5zM-15-36h5v5H10v-5h5v9H-15zM-22-9H22v4H-22z"
-        fill={MATERIALS.steel}
-      />
-    </G>
-  );
-}
 
 const Equipment = memo(function Equipment() {
   return (
     <G>
-      <Grinder x={40} y={166} />
+      <Grinder x={40} y={166} scale={0.8} />
       <Path
         d="M238 152Q250 152 249 130T254 108"
         fill="none"
@@ -77,16 +49,12 @@ function Job({ job }) {
         stroke={MATERIALS.ink}
         strokeWidth={1.8}
       />
-      <G transform={`translate(${x} ${CLOSE_UP.y})`}>
-        <Circle r={CLOSE_UP.radius} fill={MATERIALS.foam} />
-        <Clip d={CLOSE_UP_PATH}>
-          <CloseUp />
-        </Clip>
-        <Circle r={CLOSE_UP.radius} fill="none" stroke={colors.primary} strokeWidth={1.5} />
-        <Label x={0} y={CLOSE_UP.radius + 13} isStrong color="text">
-          {label}
-        </Label>
-      </G>
+      <Magnifier x={x} {...CLOSE_UP} backgroundColor={MATERIALS.foam}>
+        <CloseUp />
+      </Magnifier>
+      <Label x={x} y={CLOSE_UP.y + CLOSE_UP.radius + 13} isStrong color="text">
+        {label}
+      </Label>
     </G>
   );
 }
@@ -106,7 +74,7 @@ export default function CleaningAndMaintenanceDiagram() {
           <Job key={job.label} job={job} />
         ))}
       </Canvas>
-      <ChipGroup
+      <SegmentedControl
         label="Interval"
         options={CLEANING_INTERVALS}
         value={intervalId}

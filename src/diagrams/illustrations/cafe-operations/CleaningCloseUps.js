@@ -1,17 +1,19 @@
 import { Circle, Ellipse, G, Path, Rect } from 'react-native-svg';
 
 import { MATERIALS } from '../../../constants/materials';
-import { CHROME_COLORS, Portafilter } from '../../parts/Portafilter';
+import { CHROME_COLORS } from '../../parts/metalColors';
+import { Portafilter } from '../../parts/Portafilter';
 import { SteamWand } from '../../parts/SteamWand';
 import { createCirclesPath, createLinePath } from '../../svg/paths';
+import { getPolarPoint } from '../../svg/polar';
 import { Shaded } from '../../svg/Shaded';
 
 // Each close-up is centered on the origin and fills a circle of radius 34.
 
 function getRingPoints(count, radius, phase = 0) {
   return Array.from({ length: count }, (_, index) => {
-    const angle = ((index + phase) * 2 * Math.PI) / count;
-    return [radius * Math.cos(angle), radius * Math.sin(angle)];
+    const { x, y } = getPolarPoint(radius, ((index + phase) * 360) / count);
+    return [x, y];
   });
 }
 

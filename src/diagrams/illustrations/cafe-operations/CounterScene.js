@@ -1,16 +1,18 @@
 import { G, Path, Rect } from 'react-native-svg';
 
 import { MATERIALS } from '../../../constants/materials';
+import { CANVAS_WIDTH } from '../../Canvas';
 import { Cup } from '../../parts/Cup';
 import { EspressoMachine } from '../../parts/EspressoMachine';
 import { Jug } from '../../parts/Jug';
 import { Clip } from '../../svg/Clip';
 import { Label } from '../../svg/Label';
+import { createRoundedRectPath } from '../../svg/paths';
 import { Shaded } from '../../svg/Shaded';
 import { Arm, Character } from './Character';
 import { GUEST_SHIRT_COLORS, HAIR_COLORS, SKIN_COLORS } from './people';
 
-const FRAME_PATH = 'M14 0H286q14 0 14 14V206q0 14-14 14H14Q0 220 0 206V14Q0 0 14 0z';
+const FRAME_PATH = createRoundedRectPath({ width: CANVAS_WIDTH, height: 220 });
 const COUNTER_Y = 176;
 const WALL_COLORS = ['#dcc3a3', '#c4a17c'];
 const BARISTA = { skinColor: SKIN_COLORS[3], shirtColor: MATERIALS.porcelainShade };

@@ -3,6 +3,7 @@ import { Circle, G, Path, Rect } from 'react-native-svg';
 
 import { MATERIALS } from '../../../constants/materials';
 import { useTheme } from '../../../context/theme';
+import { formatTemperature } from '../../../domain/converter/formatTemperature';
 import { Canvas } from '../../Canvas';
 import { DragPoint } from '../../controls/DragPoint';
 import { getStage } from '../../controls/SequenceScrubber';
@@ -10,7 +11,6 @@ import { Diagram } from '../../Diagram';
 import { mapColor, mapRange } from '../../svg/interpolation';
 import { Label } from '../../svg/Label';
 import { Reading } from '../../svg/Reading';
-import { formatTemperature } from '../milk-science/formatTemperature';
 import { SandwichSample } from './SandwichSample';
 
 const COLD_LIMIT_C = 5;
@@ -161,7 +161,7 @@ export default function FoodAndWorkplaceSafetyDiagram() {
           anchor="middle"
           color={band.isSafe ? 'success' : 'danger'}
           value={describeGrowth(doublingCount, band.isSafe)}
-          name="after 4 hours"
+          label="After 4 hours"
         />
         <SandwichSample
           x={224}

@@ -1,16 +1,17 @@
 import { useState } from 'react';
-import { Circle, G, Path } from 'react-native-svg';
+import { G } from 'react-native-svg';
 
 import { MATERIALS } from '../../../constants/materials';
 import { Canvas } from '../../Canvas';
 import { DragPoint } from '../../controls/DragPoint';
 import { getStage } from '../../controls/SequenceScrubber';
 import { Diagram } from '../../Diagram';
-import { Cup } from '../../parts/Cup';
+import { Bubbles } from '../../parts/Bubbles';
+import { createEspressoLayers, Cup } from '../../parts/Cup';
 import { getJugLevelY, Jug } from '../../parts/Jug';
+import { Stopwatch } from '../../parts/Stopwatch';
 import { mapRange } from '../../svg/interpolation';
 import { Label } from '../../svg/Label';
-import { createCirclesPath, createScatter } from '../../svg/paths';
 import {
   createSchedule,
   POUR_SECONDS,
@@ -24,8 +25,6 @@ const SHELF_Y = 84;
 const ACCEPTABLE_WAIT_SECONDS = 5;
 const FASTEST_SECONDS = SHOT_SECONDS + POUR_SECONDS;
 const DIAL_SECONDS = 75;
-const DIAL_RADIUS = 27;
-const BUBBLES = createScatter(30, 12);
 
 function Status({ x, name, text, isLate }) {
   return (
@@ -48,13 +47,7 @@ function WaitStatus({ x, name, waitSeconds }) {
 }
 
 function WaitingShot({ waitSeconds }) {
-  const layers = [
-    { colors: [MATERIALS.coffee, MATERIALS.espresso], fraction: 0.5 },
-    {
-      colors: [MATERIALS.crema, MATERIALS.cremaDark],
-      fraction: mapRange(waitSeconds, [0, 25], [0.26, 0.05]),
-    },
-  ];
+  const layers = createEspressoLayers(0.5, mapRange(waitSeconds, [0, 25], [0.26, 0.05]));
   return <Cup x={48} y={SHELF_Y} width={66} height={54} layers={layers} />;
 }
 
@@ -62,11 +55,7 @@ function WaitingMilk({ waitSeconds }) {
   const separation = mapRange(waitSeconds, [ACCEPTABLE_WAIT_SECONDS, 30], [0, 1]);
   const foamDepth = 0.04 + separation * 0.32;
   const milkLevel = 0.76 - foamDepth;
-  const bubbles = BUBBLES.map(({ x, y, size }) => ({
-    x: (x - 0.5) * 86,
-    y: getJugLevelY(milkLevel + foamDepth * (0.1 + y * 0.8)),
-    radius: separation * (2 + size * 4),
-  }));
+  const foamTopY = getJugLevelY(milkLevel + foamDepth);
   return (
     <Jug
       transform={`translate(146 ${SHELF_Y}) scale(0.58)`}
@@ -74,38 +63,12 @@ function WaitingMilk({ waitSeconds }) {
       milkLevel={milkLevel}
       foamDepth={foamDepth}
     >
-      <Path
-        d={createCirclesPath(bubbles)}
-        fill={MATERIALS.milk}
-        stroke={MATERIALS.crema}
-        strokeWidth={1.2}
+      <Bubbles
+        top={foamTopY + 3}
+        height={getJugLevelY(milkLevel) - foamTopY - 4}
+        radius={separation * 6}
       />
     </Jug>
-  );
-}
-
-function Stopwatch({ totalSeconds }) {
-  const circumference = 2 * Math.PI * DIAL_RADIUS;
-  const getDash = (seconds) => [(circumference * seconds) / DIAL_SECONDS, circumference];
-  return (
-    <G transform="translate(254 49)">
-      <Path
-        d="M0-34v-8M-7-43H7M24-25l5-5"
-        stroke={MATERIALS.steelDark}
-        strokeWidth={5}
-        strokeLinecap="round"
-      />
-      <Circle r={33} fill={MATERIALS.porcelain} stroke={MATERIALS.steelDark} strokeWidth={4} />
-      <G transform="rotate(-90)" fill="none" strokeWidth={6}>
-        <Circle r={DIAL_RADIUS} stroke={MATERIALS.heat} strokeDasharray={getDash(totalSeconds)} />
-        <Circle
-          r={DIAL_RADIUS}
-          stroke={MATERIALS.leafLight}
-          strokeDasharray={getDash(FASTEST_SECONDS)}
-        />
-      </G>
-      <Label x={0} y={0} size={17} isStrong color={MATERIALS.ink}>{`${totalSeconds} s`}</Label>
-    </G>
   );
 }
 
@@ -145,7 +108,15 @@ export default function OrderSequencingDiagram() {
         <WaitStatus x={48} name="Espresso" waitSeconds={schedule.shotWaitSeconds} />
         <WaitingMilk waitSeconds={schedule.milkWaitSeconds} />
         <WaitStatus x={146} name="Milk" waitSeconds={schedule.milkWaitSeconds} />
-        <Stopwatch totalSeconds={schedule.totalSeconds} />
+        <Stopwatch
+          x={254}
+          y={49}
+          scale={0.88}
+          seconds={schedule.totalSeconds}
+          targetRange={{ min: 0, max: FASTEST_SECONDS }}
+          dialSeconds={DIAL_SECONDS}
+          elapsedColor={MATERIALS.heat}
+        />
         <Status
           x={254}
           name="Latte"

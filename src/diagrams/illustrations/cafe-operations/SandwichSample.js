@@ -1,7 +1,8 @@
-import { Circle, Ellipse, G, Path } from 'react-native-svg';
+import { Ellipse, G, Path } from 'react-native-svg';
 
 import { MATERIALS } from '../../../constants/materials';
-import { useTheme } from '../../../context/theme';
+import { Magnifier } from '../../parts/Magnifier';
+import { Vapor } from '../../parts/Vapor';
 import { mapRange } from '../../svg/interpolation';
 import { createLinePath, createScatter } from '../../svg/paths';
 import { Shaded } from '../../svg/Shaded';
@@ -18,6 +19,7 @@ const CELL_SEGMENTS = createScatter(64, 8).map((cell, index) => {
     [x + offsetX, y + offsetY],
   ]);
 });
+const VAPOR_ORIGINS = [-48, -35, 35, 48].map((x) => ({ x, y: -32 }));
 const SNOWFLAKE_PATH = 'v14m-6-10.5 12 7m0-7-12 7';
 
 function Sandwich() {
@@ -72,7 +74,6 @@ function Sandwich() {
 
 /** A sandwich at (`x`, `y`), with the bacteria on it magnified after `doublingCount` doublings. */
 export function SandwichSample({ x, y, temperatureC, doublingCount, isSafe }) {
-  const { colors } = useTheme();
   // The lens cannot show thousands of cells, so the drawn count grows more slowly than the real one.
   const cellCount = Math.round(
     mapRange(doublingCount, [0, 2, 6, 12], [1, 4, 22, CELL_SEGMENTS.length])
@@ -88,27 +89,20 @@ export function SandwichSample({ x, y, temperatureC, doublingCount, isSafe }) {
         strokeLinecap="round"
         opacity={mapRange(temperatureC, [5, 8], [1, 0])}
       />
-      <Path
-        d="M-46-30q-6-7 0-14t0-14M-33-36q-5-6 0-11t0-11M46-30q6-7 0-14t0-14M33-36q5-6 0-11t0-11"
-        fill="none"
-        stroke={colors.textMuted}
-        strokeWidth={2}
-        strokeLinecap="round"
+      <Vapor
+        origins={VAPOR_ORIGINS}
+        height={28}
         opacity={mapRange(temperatureC, [45, 63], [0, 0.7])}
       />
-      <Path d="M-26-68 0-8 26-68z" fill={colors.textMuted} opacity={0.22} />
-      <G transform={`translate(${LENS.x} ${LENS.y})`}>
-        <Shaded
-          as={Circle}
-          r={LENS.radius}
-          colors={[MATERIALS.milk, '#f3d9c8']}
-          direction="radial"
-          stroke={isSafe ? colors.success : colors.danger}
-          strokeWidth={3}
-        />
+      <Magnifier
+        {...LENS}
+        target={{ x: 0, y: -22 }}
+        backgroundColor={MATERIALS.foam}
+        rimColor={isSafe ? MATERIALS.leaf : MATERIALS.cherryLight}
+      >
         <Path d={cellsPath} stroke={MATERIALS.leafDark} strokeWidth={5.5} strokeLinecap="round" />
         <Path d={cellsPath} stroke={MATERIALS.leafLight} strokeWidth={3.5} strokeLinecap="round" />
-      </G>
+      </Magnifier>
     </G>
   );
 }

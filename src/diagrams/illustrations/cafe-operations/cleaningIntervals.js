@@ -42,7 +42,7 @@ export const CLEANING_INTERVALS = [
     text: 'Unplug the grinder. The hopper can be washed and dried, but the burrs are only brushed: water rusts them.',
     jobs: [
       { label: 'Wash hopper', CloseUp: WashedHopper, marker: [24, 40], x: 50 },
-      { label: 'Brush burrs', CloseUp: Burr, marker: [52, 76], x: 150 },
+      { label: 'Brush burrs', CloseUp: Burr, marker: [54, 88], x: 150 },
     ],
   },
   {

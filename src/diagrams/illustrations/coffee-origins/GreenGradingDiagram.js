@@ -1,10 +1,11 @@
 import { memo, useState } from 'react';
-import { Circle, G, Path, Rect } from 'react-native-svg';
+import { Circle, G, Rect } from 'react-native-svg';
 
 import { MATERIALS } from '../../../constants/materials';
 import { Canvas } from '../../Canvas';
 import { TapTargets } from '../../controls/TapTargets';
 import { Diagram } from '../../Diagram';
+import { CheckBadge } from '../../svg/CheckBadge';
 import { createScatter } from '../../svg/paths';
 import { Shaded } from '../../svg/Shaded';
 import { Tag } from '../../svg/Tag';
@@ -58,18 +59,7 @@ const TrayItem = memo(function TrayItem({ cell, isSelected, isFound }) {
           soundColor={SOUND_COLORS[cell.id % SOUND_COLORS.length]}
         />
       </G>
-      {isFound ? (
-        <G transform="translate(18 -18)">
-          <Circle r={8} fill={MATERIALS.honey} />
-          <Path
-            d="M-3.5 0-1 3 4-3"
-            fill="none"
-            stroke={MATERIALS.ink}
-            strokeWidth={2}
-            strokeLinecap="round"
-          />
-        </G>
-      ) : null}
+      {isFound ? <CheckBadge x={18} y={-18} /> : null}
     </G>
   );
 });

@@ -2,19 +2,20 @@ import { memo } from 'react';
 import { Circle, Path, Rect } from 'react-native-svg';
 
 import { MATERIALS } from '../../../constants/materials';
-import { Canvas } from '../../Canvas';
+import { Canvas, CANVAS_WIDTH } from '../../Canvas';
 import { DragPoint } from '../../controls/DragPoint';
 import { Clip } from '../../svg/Clip';
 import { mapColor, mapRange } from '../../svg/interpolation';
 import { Label } from '../../svg/Label';
 import { Meter } from '../../svg/Meter';
+import { createRoundedRectPath } from '../../svg/paths';
 import { Shaded } from '../../svg/Shaded';
 import { getMeanTemperatureC, MAX_ALTITUDE_M } from './altitudeZones';
 import { Shrub, Sprig } from './CoffeePlants';
 
 const ALTITUDE_STEP_M = 50;
 const TRAIL = { from: { x: 44, y: 272 }, to: { x: 262, y: 84 } };
-const FRAME_PATH = 'M12 0h276q12 0 12 12v272q0 12-12 12H12q-12 0-12-12V12Q0 0 12 0z';
+const FRAME_PATH = createRoundedRectPath({ width: CANVAS_WIDTH, height: 296 });
 const MOUNTAIN_PATH =
   'M6 296C20 270 40 254 70 230S122 180 150 160 200 112 226 90l24-30 14-14 14 12 22 12v226z';
 const TERRACES_PATH =

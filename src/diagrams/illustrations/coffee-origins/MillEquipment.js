@@ -2,13 +2,15 @@ import { Circle, G, Path, Rect } from 'react-native-svg';
 
 import { MATERIALS } from '../../../constants/materials';
 import { Bean } from '../../parts/Bean';
+import { CHROME_COLORS } from '../../parts/metalColors';
 import { createCirclesPath, createScatter } from '../../svg/paths';
 import { Shaded } from '../../svg/Shaded';
 
 // Each drawing stands on the origin and fits within 130 by 140 units.
 
-const STEEL_COLORS = [MATERIALS.steel, MATERIALS.steelLight, MATERIALS.steelDark];
-const PULPER_GREEN = ['#5f9a78', '#35664c'];
+// Each drawing stands on the origin and fits within 130 by 140 units.
+
+const PULPER_COLORS = ['#5f9a78', '#35664c'];
 
 function createRowPath({ left, y, count, pitch, radius }) {
   return createCirclesPath(
@@ -44,7 +46,7 @@ export function Pulper() {
       />
       <Shaded
         d="M-44-113h80L14-78h-36z"
-        colors={STEEL_COLORS}
+        colors={CHROME_COLORS}
         direction="right"
         stroke={MATERIALS.steelDark}
       />
@@ -55,7 +57,7 @@ export function Pulper() {
         strokeLinecap="round"
       />
       <Path d="M20-54l32 16-3 8-29-10z" fill={MATERIALS.steel} stroke={MATERIALS.steelDark} />
-      <Shaded as={Rect} x={-34} y={-80} width={60} height={48} rx={12} colors={PULPER_GREEN} />
+      <Shaded as={Rect} x={-34} y={-80} width={60} height={48} rx={12} colors={PULPER_COLORS} />
       <Circle cx={-14} cy={-56} r={25} fill="none" stroke={MATERIALS.cherry} strokeWidth={5} />
       <Path d="M-14-80v48M-38-56h48" stroke={MATERIALS.cherry} strokeWidth={3} />
       <Path

@@ -3,10 +3,11 @@ import { Circle, G, Line, Path } from 'react-native-svg';
 
 import { MATERIALS } from '../../../constants/materials';
 import { useTheme } from '../../../context/theme';
-import { Canvas } from '../../Canvas';
+import { Canvas, CANVAS_WIDTH } from '../../Canvas';
 import { TapTargets } from '../../controls/TapTargets';
 import { Clip } from '../../svg/Clip';
 import { Label } from '../../svg/Label';
+import { createRoundedRectPath } from '../../svg/paths';
 import { Shaded } from '../../svg/Shaded';
 import { Tag } from '../../svg/Tag';
 import { ORIGINS } from './origins';
@@ -18,7 +19,7 @@ const LOWER_TAG_Y = 210;
 const TARGET_BOUNDARY_Y = MAP_Y + 73;
 const CALENDAR_Y = 262;
 const MONTH_INITIALS = [...'JFMAMJJASOND'];
-const MAP_FRAME_PATH = `M12 0h276q12 0 12 12v${originsMap.height - 24}q0 12-12 12H12q-12 0-12-12V12Q0 0 12 0z`;
+const MAP_FRAME_PATH = createRoundedRectPath({ width: CANVAS_WIDTH, height: originsMap.height });
 const BELT_PATH = `M0 ${originsMap.beltTop}H300V${originsMap.beltBottom}H0z`;
 
 const TARGETS = ORIGINS.map(({ id, title, isTagAbove, targetRange: [left, right] }) => {

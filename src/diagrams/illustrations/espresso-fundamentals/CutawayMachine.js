@@ -1,20 +1,21 @@
 import { Circle, G, Path, Rect } from 'react-native-svg';
 
 import { MATERIALS } from '../../../constants/materials';
+import { Boiler } from '../../parts/Boiler';
 import { createEspressoLayers, Cup } from '../../parts/Cup';
 import { EspressoMachine } from '../../parts/EspressoMachine';
+import { COPPER_COLORS } from '../../parts/metalColors';
 import { createCirclesPath, createScatter } from '../../svg/paths';
 import { Shaded } from '../../svg/Shaded';
 
 /** The parts that brew water passes through, in order. */
 const BREW_PATH_IDS = ['pump', 'boiler', 'group', 'portafilter'];
 const BREW_PRESSURE_BAR = 9;
-const COPPER_COLORS = ['#e8a877', '#b4622d', '#8a4720'];
 
 const BUBBLES_PATH = createCirclesPath(
   createScatter(16, 4).map(({ x, y, size }) => ({
-    x: 70 + x * 52,
-    y: 42 + y * 20,
+    x: x * 52 - 26,
+    y: y * 20 - 15,
     radius: 1 + size * 1.4,
   }))
 );
@@ -58,34 +59,6 @@ function Pump({ isRunning }) {
   );
 }
 
-function Boiler({ isHeating }) {
-  return (
-    <G>
-      <Shaded as={Rect} x={59} y={36} width={74} height={42} rx={15} colors={COPPER_COLORS} />
-      <Rect x={63} y={40} width={66} height={34} rx={12} fill={MATERIALS.steelLight} />
-      <Shaded
-        d="M63 52h66v10q0 12-12 12H75q-12 0-12-12z"
-        colors={[MATERIALS.water, MATERIALS.waterDark]}
-      />
-      <Path
-        d="M129 66h-10c-4 0-3-5-7-5s-3 8-7 8-3-8-7-8-3 8-7 8-3-8-7-8-3 5-8 5"
-        fill="none"
-        stroke={isHeating ? MATERIALS.heat : MATERIALS.iron}
-        strokeWidth={3}
-        strokeLinecap="round"
-      />
-      {isHeating ? (
-        <Path
-          d={BUBBLES_PATH}
-          fill={MATERIALS.milk}
-          stroke={MATERIALS.waterDark}
-          strokeWidth={0.5}
-        />
-      ) : null}
-    </G>
-  );
-}
-
 /** The machine with its front panel open. Water flows as far as the part named by `partId`. */
 export function CutawayMachine({ x, y, partId }) {
   const flowIndex = BREW_PATH_IDS.indexOf(partId);
@@ -93,6 +66,7 @@ export function CutawayMachine({ x, y, partId }) {
   const isPumping = hasReached('pump');
   const isPouring = hasReached('portafilter');
   const isSteaming = partId === 'wand';
+  const isHeating = hasReached('boiler') || isSteaming;
 
   return (
     <EspressoMachine x={x} y={y} pressureBar={isPumping ? BREW_PRESSURE_BAR : 0}>
@@ -101,7 +75,16 @@ export function CutawayMachine({ x, y, partId }) {
       <Pipe d="M70 76v8H32v14" flowColor={isSteaming ? MATERIALS.water : null} />
       <Pipe d="M90 76v25" flowColor={hasReached('group') ? MATERIALS.heat : null} />
       <Pump isRunning={isPumping} />
-      <Boiler isHeating={hasReached('boiler') || isSteaming} />
+      <Boiler transform="translate(96 57)" shellColors={COPPER_COLORS} isHeating={isHeating}>
+        {isHeating ? (
+          <Path
+            d={BUBBLES_PATH}
+            fill={MATERIALS.milk}
+            stroke={MATERIALS.waterDark}
+            strokeWidth={0.5}
+          />
+        ) : null}
+      </Boiler>
       {hasReached('group') ? (
         <G>
           <Path d="M73 114v-6l14-5h6l14 5v6z" fill={MATERIALS.ink} />
@@ -125,7 +108,7 @@ export function CutawayMachine({ x, y, partId }) {
           y={0}
           width={66}
           height={42}
-          layers={createEspressoLayers(isPouring ? 0.65 : 0)}
+          layers={createEspressoLayers(isPouring ? 0.52 : 0)}
         />
       </G>
       {isSteaming ? <Path d={STEAM_PATH} fill="#d5e5ec" opacity={0.9} /> : null}

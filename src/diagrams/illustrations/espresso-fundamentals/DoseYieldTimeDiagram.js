@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { G, Path, Rect } from 'react-native-svg';
+import { G, Path } from 'react-native-svg';
 
 import { MATERIALS } from '../../../constants/materials';
 import { useTheme } from '../../../context/theme';
@@ -9,11 +9,11 @@ import { Canvas } from '../../Canvas';
 import { ParameterSlider } from '../../controls/ParameterSlider';
 import { Diagram } from '../../Diagram';
 import { Cup, getCupLevelY } from '../../parts/Cup';
+import { DigitalScale } from '../../parts/DigitalScale';
 import { Portafilter } from '../../parts/Portafilter';
 import { mapColor, mapRange } from '../../svg/interpolation';
 import { Label } from '../../svg/Label';
 import { Meter } from '../../svg/Meter';
-import { Shaded } from '../../svg/Shaded';
 
 const DOSE_G = 18;
 const YIELD_RANGE_G = [18, 60];
@@ -76,40 +76,6 @@ function Shot({ yieldG }) {
   );
 }
 
-function ShotScale({ yieldG }) {
-  const seconds = Math.round(mapRange(yieldG, [18, 36, 60], [19, 28, 38]));
-  return (
-    <G>
-      <Rect x={24} y={191} width={144} height={6} rx={3} fill={MATERIALS.steel} />
-      <Shaded
-        as={Rect}
-        x={18}
-        y={196}
-        width={156}
-        height={32}
-        rx={8}
-        colors={['#5d5853', '#35312e']}
-      />
-      <Label
-        x={84}
-        y={212}
-        anchor="end"
-        size={17}
-        color={MATERIALS.milk}
-        isStrong
-      >{`${yieldG} g`}</Label>
-      <Label
-        x={110}
-        y={212}
-        anchor="start"
-        size={17}
-        color={MATERIALS.cremaLight}
-        isStrong
-      >{`${seconds} s`}</Label>
-    </G>
-  );
-}
-
 function StyleMarks({ currentStyle }) {
   const { colors } = useTheme();
   return STYLES.map((style, index) => {
@@ -135,6 +101,7 @@ function StyleMarks({ currentStyle }) {
 export default function DoseYieldTimeDiagram() {
   const [yieldG, setYieldG] = useState(36);
   const style = STYLES.findLast(({ minYieldG }) => yieldG >= minYieldG);
+  const seconds = Math.round(mapRange(yieldG, [18, 36, 60], [19, 28, 38]));
   const ratio = formatField(createRecipe({ method: 'espresso', doseG: DOSE_G, yieldG }), 'ratio');
 
   return (
@@ -148,7 +115,7 @@ export default function DoseYieldTimeDiagram() {
         description={`A shot pouring into a glass on a scale that reads ${yieldG} grams`}
       >
         <Shot yieldG={yieldG} />
-        <ShotScale yieldG={yieldG} />
+        <DigitalScale x={CUP.x} y={CUP.y + 1} readings={[`${seconds} s`, `${yieldG} g`]} />
         <StyleMarks currentStyle={style} />
         <Label x={52} y={22} anchor="end" color="text" isStrong>{`${DOSE_G} g in`}</Label>
         <Meter

@@ -7,6 +7,7 @@ import { Canvas, CANVAS_WIDTH } from '../../Canvas';
 import { TapTargets } from '../../controls/TapTargets';
 import { Diagram } from '../../Diagram';
 import { Cup, getCupLevelY } from '../../parts/Cup';
+import { IceCubes } from '../../parts/IceCubes';
 import { Label } from '../../svg/Label';
 import { DRINKS } from './drinks';
 
@@ -15,12 +16,6 @@ const LABEL_X = 206;
 const LABEL_PITCH = 23;
 const GRID = { top: 158, columnCount: 4, cellWidth: CANVAS_WIDTH / 4, cellHeight: 64 };
 const THUMBNAIL_SCALE = 0.27;
-const ICE_CUBES = [
-  { x: -16, y: -112, degrees: 14 },
-  { x: 16, y: -100, degrees: -20 },
-  { x: -13, y: -78, degrees: -12 },
-  { x: 14, y: -62, degrees: 24 },
-];
 
 const TARGETS = DRINKS.map(({ name }, index) => ({
   id: name,
@@ -35,21 +30,7 @@ const Drink = memo(function Drink({ drink, transform }) {
   return (
     <G transform={transform}>
       <Cup x={0} y={0} {...drink.cup} layers={drink.layers}>
-        {drink.hasIce
-          ? ICE_CUBES.map(({ x, y, degrees }) => (
-              <Rect
-                key={y}
-                x={-13}
-                y={-13}
-                width={26}
-                height={26}
-                rx={6}
-                fill={MATERIALS.highlight}
-                stroke={MATERIALS.milk}
-                transform={`translate(${x} ${y}) rotate(${degrees})`}
-              />
-            ))
-          : null}
+        {drink.hasIce ? <IceCubes surfaceY={-122} /> : null}
       </Cup>
     </G>
   );

@@ -1,23 +1,23 @@
 import { memo, useState } from 'react';
-import { Circle, G, Path } from 'react-native-svg';
+import { G } from 'react-native-svg';
 
-import { MATERIALS } from '../../../constants/materials';
-import { classifyShotTime } from '../../../domain/shots/shotTime';
+import { classifyShotTime, SHOT_WINDOW } from '../../../domain/shots/shotTime';
 import { Canvas } from '../../Canvas';
 import { ParameterSlider } from '../../controls/ParameterSlider';
 import { Diagram } from '../../Diagram';
 import { createEspressoLayers, Cup, getCupLevelY } from '../../parts/Cup';
 import { GroundsLayer } from '../../parts/GroundsLayer';
 import { Portafilter } from '../../parts/Portafilter';
+import { Stopwatch } from '../../parts/Stopwatch';
 import { mapRange } from '../../svg/interpolation';
 import { EspressoStream } from './EspressoStream';
 import { ParticleLens } from './ParticleLens';
-import { ShotStopwatch } from './ShotStopwatch';
 
 const MAX_SETTING = 40;
 const CHOKED_SECONDS = 45;
 const CUP = { x: 192, y: 236, width: 96, height: 72 };
-const CUP_FILL = 0.55;
+const LIQUID_FRACTION = 0.44;
+const CREMA_FRACTION = 0.11;
 
 /** Keyed by the result of `classifyShotTime`, plus `choked`. */
 const CAPTIONS = {
@@ -45,9 +45,7 @@ const Equipment = memo(function Equipment() {
       <Portafilter x={CUP.x} y={33} scale={0.95} isBottomless>
         <GroundsLayer x={-28} y={6} width={56} height={18} />
       </Portafilter>
-      <Cup {...CUP} layers={createEspressoLayers(CUP_FILL)} />
-      <Path d="M92 12 178 43M116 108 180 53" stroke={MATERIALS.steelDark} strokeDasharray="3 3" />
-      <Circle cx={178} cy={48} r={5} fill="none" stroke={MATERIALS.milk} strokeWidth={1.5} />
+      <Cup {...CUP} layers={createEspressoLayers(LIQUID_FRACTION, CREMA_FRACTION)} />
     </G>
   );
 });
@@ -73,12 +71,12 @@ export default function GrindAndFlowDiagram() {
           x={CUP.x}
           y={58}
           halfWidth={23}
-          endY={getCupLevelY(CUP, CUP_FILL)}
+          endY={getCupLevelY(CUP, LIQUID_FRACTION + CREMA_FRACTION)}
           flow={coarseness}
         />
         <Equipment />
-        <ParticleLens x={68} y={68} coarseness={coarseness} />
-        <ShotStopwatch x={68} y={196} seconds={seconds} />
+        <ParticleLens target={{ x: 178, y: 48 }} x={68} y={68} coarseness={coarseness} />
+        <Stopwatch targetRange={SHOT_WINDOW} x={68} y={196} seconds={seconds} />
       </Canvas>
       <ParameterSlider
         label="Grind, fine to coarse"

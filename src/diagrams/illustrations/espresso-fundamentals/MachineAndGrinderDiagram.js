@@ -8,8 +8,8 @@ import { clamp } from '../../../domain/numbers/clamp';
 import { Canvas } from '../../Canvas';
 import { TapTargets } from '../../controls/TapTargets';
 import { Diagram } from '../../Diagram';
+import { Grinder } from '../../parts/Grinder';
 import { Tag } from '../../svg/Tag';
-import { CutawayGrinder } from './CutawayGrinder';
 import { CutawayMachine } from './CutawayMachine';
 
 const TAG_Y = 15;
@@ -109,7 +109,7 @@ export default function MachineAndGrinderDiagram() {
         overlay={<TapTargets targets={TARGETS} selectedId={partId} onSelect={setPartId} />}
       >
         <CutawayMachine x={8} y={35} partId={partId} />
-        <CutawayGrinder x={254} y={235} isRunning={partId === 'grinder'} />
+        <Grinder x={254} y={235} isRunning={partId === 'grinder'} />
         <Callout part={part} />
       </Canvas>
       <ChipGroup label="Part" options={OPTIONS} value={partId} onChange={setPartId} />

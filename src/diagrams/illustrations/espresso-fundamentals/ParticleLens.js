@@ -1,14 +1,13 @@
 import { Circle, G, Path } from 'react-native-svg';
 
 import { MATERIALS } from '../../../constants/materials';
-import { Clip } from '../../svg/Clip';
+import { Magnifier } from '../../parts/Magnifier';
 import { mapRange } from '../../svg/interpolation';
 import { createCirclesPath, createLinePath, createScatter } from '../../svg/paths';
 import { getPolarPoint } from '../../svg/polar';
 import { Shaded } from '../../svg/Shaded';
 
 const RADIUS = 60;
-const LENS_PATH = createCirclesPath([{ x: 0, y: 0, radius: RADIUS }]);
 const GRID_SIZE = 15;
 const PITCH = 10;
 const PARTICLE_COLORS = [MATERIALS.grounds, MATERIALS.coffee, '#84502a'];
@@ -46,29 +45,22 @@ const PARTICLE_LAYERS = PARTICLE_COLORS.map((color, colorIndex) => ({
 }));
 
 /** Magnified grounds with water between them. `coarseness` runs from 0 to 1. */
-export function ParticleLens({ x, y, coarseness }) {
+export function ParticleLens({ x, y, target, coarseness }) {
   const particleScale = mapRange(coarseness, [0, 1], [1, 3.2]);
   const strokeWidth = mapRange(coarseness, [0, 1], [3.2, 0.8]);
   return (
-    <G transform={`translate(${x} ${y})`}>
-      <Shaded d={LENS_PATH} colors={[MATERIALS.water, MATERIALS.water, MATERIALS.cremaLight]} />
-      <Clip d={LENS_PATH}>
-        <Path d={FINES_PATH} fill={MATERIALS.coffee} />
-        <G transform={`scale(${particleScale})`} strokeWidth={strokeWidth} strokeLinejoin="round">
-          {PARTICLE_LAYERS.map(({ color, d }) => (
-            <Path key={color} d={d} fill={color} stroke={color} />
-          ))}
-        </G>
-      </Clip>
-      <Circle r={RADIUS + 1} fill="none" stroke={MATERIALS.steel} strokeWidth={5} />
-      <Circle r={RADIUS + 3.5} fill="none" stroke={MATERIALS.steelDark} />
-      <Path
-        d="M-48-20A52 52 0 0 1-20-48"
-        fill="none"
-        stroke={MATERIALS.highlight}
-        strokeWidth={4}
-        strokeLinecap="round"
+    <Magnifier x={x} y={y} radius={RADIUS} target={target}>
+      <Shaded
+        as={Circle}
+        r={RADIUS}
+        colors={[MATERIALS.water, MATERIALS.water, MATERIALS.cremaLight]}
       />
-    </G>
+      <Path d={FINES_PATH} fill={MATERIALS.coffee} />
+      <G transform={`scale(${particleScale})`} strokeWidth={strokeWidth} strokeLinejoin="round">
+        {PARTICLE_LAYERS.map(({ color, d }) => (
+          <Path key={color} d={d} fill={color} stroke={color} />
+        ))}
+      </G>
+    </Magnifier>
   );
 }

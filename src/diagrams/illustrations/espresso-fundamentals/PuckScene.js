@@ -3,19 +3,22 @@ import { Circle, G, Path, Rect } from 'react-native-svg';
 
 import { MATERIALS } from '../../../constants/materials';
 import { useTheme } from '../../../context/theme';
+import { CANVAS_WIDTH } from '../../Canvas';
 import { GroundsLayer } from '../../parts/GroundsLayer';
-import { CHROME_COLORS, Portafilter } from '../../parts/Portafilter';
+import { CHROME_COLORS } from '../../parts/metalColors';
+import { Portafilter } from '../../parts/Portafilter';
 import { Arrow } from '../../svg/Arrow';
 import { Clip } from '../../svg/Clip';
 import { mapRange } from '../../svg/interpolation';
 import { Label } from '../../svg/Label';
+import { createRoundedRectPath } from '../../svg/paths';
 import { Shaded } from '../../svg/Shaded';
 import { EspressoStream } from './EspressoStream';
 
 export const MAX_TILT_DEGREES = 10;
 export const PUCK_SCENE_HEIGHT = 270;
 
-const PANEL_PATH = 'M14 0H286q14 0 14 14V256q0 14-14 14H14q-14 0-14-14V14Q0 0 14 0z';
+const PANEL_PATH = createRoundedRectPath({ width: CANVAS_WIDTH, height: PUCK_SCENE_HEIGHT });
 const BASKET = { x: 140, y: 118, scale: 3.1 };
 const BASE_Y = BASKET.y + 27 * BASKET.scale;
 // The puck's coordinates are canvas units from the center of the basket's rim.

@@ -6,14 +6,14 @@ import { SHOT_WINDOW } from '../../../domain/shots/shotTime';
 import { Chocolate, HoneyJar, Lemon } from '../../parts/Foods';
 import { Clip } from '../../svg/Clip';
 import { Label } from '../../svg/Label';
-import { createLinePath } from '../../svg/paths';
+import { createLinePath, createRoundedRectPath } from '../../svg/paths';
 import { Shaded } from '../../svg/Shaded';
 import { getBalancedSeconds, SECONDS_RANGE, YIELD_RANGE_G } from './tasteModel';
 
 /** The canvas positions of the ends of SECONDS_RANGE and YIELD_RANGE_G. */
 export const MAP_REGION = { left: 48, top: 16, right: 286, bottom: 196 };
 
-const FRAME_PATH = 'M48 2H286q14 0 14 14V196q0 14-14 14H48q-14 0-14-14V16q0-14 14-14z';
+const FRAME_PATH = createRoundedRectPath({ x: 34, y: 2, width: 266, height: 208 });
 // One gram beyond each end of YIELD_RANGE_G, so that the band reaches the frame.
 const BAND_YIELDS_G = [YIELD_RANGE_G[0] - 1, YIELD_RANGE_G[1] + 1];
 

@@ -1,8 +1,8 @@
 import { G, Path } from 'react-native-svg';
 
 import { MATERIALS } from '../../../constants/materials';
+import { Almond } from '../../parts/Foods';
 import { createCirclesPath } from '../../svg/paths';
-import { Shaded } from '../../svg/Shaded';
 
 const OAT_GRAINS = [
   'translate(1 -10) rotate(5)',
@@ -62,21 +62,7 @@ function SoyEmblem() {
 }
 
 function AlmondEmblem() {
-  return (
-    <G transform="rotate(22)">
-      <Shaded
-        d="M0-25C11-15 16-3 15 8 14 19 7 24 0 24S-14 19-15 8C-16-3-11-15 0-25z"
-        colors={[MATERIALS.woodLight, MATERIALS.coffeeLight]}
-        direction="sphere"
-      />
-      <Path
-        d="M0-15V18M-5-10Q-10 4-7 15M5-10Q10 4 7 15"
-        fill="none"
-        stroke={MATERIALS.woodDark}
-        strokeLinecap="round"
-      />
-    </G>
-  );
+  return <Almond rotation={22} />;
 }
 
 const EMBLEMS = { dairy: CowEmblem, oat: OatEmblem, soy: SoyEmblem, almond: AlmondEmblem };

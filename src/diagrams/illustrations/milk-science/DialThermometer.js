@@ -4,6 +4,7 @@ import { MATERIALS } from '../../../constants/materials';
 import { SCALDING_LIMIT_C, TARGET_BAND_C } from '../../../domain/steaming/milk';
 import { mapRange } from '../../svg/interpolation';
 import { Label } from '../../svg/Label';
+import { getPolarPoint } from '../../svg/polar';
 import { Shaded } from '../../svg/Shaded';
 
 const MAX_SCALE_C = 80;
@@ -13,8 +14,8 @@ const BAND_RADIUS = 43;
 const getAngle = (temperatureC) => mapRange(temperatureC, [0, MAX_SCALE_C], [-130, 130]);
 
 function getDialPoint(temperatureC, radius) {
-  const angle = (getAngle(temperatureC) * Math.PI) / 180;
-  return [radius * Math.sin(angle), -radius * Math.cos(angle)];
+  const { x, y } = getPolarPoint(radius, getAngle(temperatureC));
+  return [x, y];
 }
 
 function getBandPath(minC, maxC) {

@@ -8,13 +8,14 @@ import { Canvas } from '../../Canvas';
 import { ParameterSlider } from '../../controls/ParameterSlider';
 import { getStage } from '../../controls/SequenceScrubber';
 import { Diagram } from '../../Diagram';
+import { Bubbles } from '../../parts/Bubbles';
 import { Cup, getCupLevelY } from '../../parts/Cup';
+import { Magnifier } from '../../parts/Magnifier';
 import { Arrow } from '../../svg/Arrow';
 import { mapColor, mapRange } from '../../svg/interpolation';
 import { createRoundedLoopPath } from '../../svg/paths';
-import { Bubbles } from './Bubbles';
 import { createDiskPoints } from './createDiskPoints';
-import { LENS_RADIUS, Magnifier } from './Magnifier';
+import { LENS } from './lens';
 
 const MAX_SECONDS = 180;
 const GLASS = { x: 48, y: 182, width: 88, height: 150 };
@@ -27,7 +28,7 @@ const FOAMS = [
     drainageSeconds: 180,
     bubbleRadius: 9,
     visibleBubbleScale: 0.7,
-    centers: createDiskPoints({ count: 84, radius: LENS_RADIUS + 16, jitter: 2, seed: 2 }),
+    centers: createDiskPoints({ count: 84, radius: LENS.radius + 16, jitter: 2, seed: 2 }),
     freshTitle: 'Fresh microfoam',
     freshText:
       'Small, round bubbles, each coated in protein, with plenty of milk between. Pour now.',
@@ -38,7 +39,7 @@ const FOAMS = [
     drainageSeconds: 80,
     bubbleRadius: 19,
     visibleBubbleScale: 1.5,
-    centers: createDiskPoints({ count: 26, radius: LENS_RADIUS + 20, jitter: 5, seed: 6 }),
+    centers: createDiskPoints({ count: 26, radius: LENS.radius + 20, jitter: 5, seed: 6 }),
     freshTitle: 'Fresh froth',
     freshText: 'Large bubbles leave wide channels between them, so the milk will run out fast.',
   },
@@ -145,6 +146,7 @@ export default function FoamScienceDiagram() {
           <Arrow from={[GLASS.x, 96]} to={[GLASS.x, 146]} color={MATERIALS.wood} />
         ) : null}
         <Magnifier
+          {...LENS}
           target={{ x: 70, y: getCupLevelY(GLASS, foamLevel - 0.07) }}
           backgroundColor={MATERIALS.milk}
         >

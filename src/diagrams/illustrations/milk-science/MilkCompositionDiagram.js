@@ -4,11 +4,12 @@ import { G } from 'react-native-svg';
 import { ChipGroup } from '../../../components/ChipGroup';
 import { Canvas } from '../../Canvas';
 import { Diagram } from '../../Diagram';
-import { Label } from '../../svg/Label';
+import { Magnifier } from '../../parts/Magnifier';
+import { Reading } from '../../svg/Reading';
 import { Carton } from './Carton';
 import { CartonEmblem } from './CartonEmblem';
 import { createDiskPoints } from './createDiskPoints';
-import { LENS_RADIUS, Magnifier } from './Magnifier';
+import { LENS } from './lens';
 import { FatGlobules, ProteinClusters, SugarRings } from './MilkParticles';
 
 const WHOLE_MILK = {
@@ -76,17 +77,14 @@ const MILKS = [
   },
 ];
 
-const GRID = createDiskPoints({ count: 48, radius: LENS_RADIUS, jitter: 2, seed: 4 });
+const GRID = createDiskPoints({ count: 48, radius: LENS.radius, jitter: 2, seed: 4 });
 const LEGEND_POINTS = [{ x: 0, y: 0, size: 0.3 }];
 
 function LegendEntry({ x, name, sharePct, children }) {
   return (
     <G transform={`translate(${x} 214)`}>
       {children}
-      <Label x={18} y={-8} anchor="start">
-        {name}
-      </Label>
-      <Label x={18} y={9} anchor="start" color="text" size={15} isStrong>{`${sharePct}%`}</Label>
+      <Reading x={18} y={1} size={15} label={name} value={`${sharePct}%`} />
     </G>
   );
 }
@@ -110,7 +108,7 @@ export default function MilkCompositionDiagram() {
         <Carton transform="translate(48 176)" color={milk.color} name={milk.label}>
           <CartonEmblem source="dairy" />
         </Carton>
-        <Magnifier target={{ x: 83, y: 100 }} backgroundColor="#f4f8f7">
+        <Magnifier {...LENS} target={{ x: 83, y: 100 }} backgroundColor="#f4f8f7">
           <FatGlobules
             points={GRID.slice(fatStartIndex, fatStartIndex + fatCount)}
             scale={milk.fatScale}

@@ -1,11 +1,10 @@
 import { useState } from 'react';
-import { Circle, G, Path } from 'react-native-svg';
 
 import { Chip } from '../../../components/Chip';
-import { MATERIALS } from '../../../constants/materials';
 import { Canvas } from '../../Canvas';
 import { TapTargets } from '../../controls/TapTargets';
 import { Diagram } from '../../Diagram';
+import { CheckBadge } from '../../svg/CheckBadge';
 import { Tag } from '../../svg/Tag';
 import { MilkStation } from './MilkStation';
 
@@ -83,22 +82,6 @@ const INTRODUCTION = {
   text: 'Look over the station as an inspector would. Tap each hazard to put it right.',
 };
 
-function FixedBadge({ position, isSelected }) {
-  return (
-    <G transform={`translate(${position}) scale(${isSelected ? 1.3 : 1})`}>
-      <Circle r={9} fill={MATERIALS.leaf} stroke={MATERIALS.milk} strokeWidth={1.5} />
-      <Path
-        d="M-4 0-1 3 4-3"
-        fill="none"
-        stroke={MATERIALS.milk}
-        strokeWidth={2}
-        strokeLinecap="round"
-        strokeLinejoin="round"
-      />
-    </G>
-  );
-}
-
 export default function MilkHygieneDiagram() {
   // In order of selection, so the last id is the current one.
   const [fixedIds, setFixedIds] = useState([]);
@@ -122,7 +105,7 @@ export default function MilkHygieneDiagram() {
       >
         <MilkStation fixedIds={fixedIds} />
         {HAZARDS.filter(({ id }) => fixedIds.includes(id)).map(({ id, badge }) => (
-          <FixedBadge key={id} position={badge} isSelected={id === selectedId} />
+          <CheckBadge key={id} x={badge[0]} y={badge[1]} scale={id === selectedId ? 1.3 : 1} />
         ))}
         <Tag x={224} y={24} width={132} label={status} isSelected />
       </Canvas>

@@ -2,36 +2,22 @@ import { memo } from 'react';
 import { Circle, G, Path, Rect } from 'react-native-svg';
 
 import { MATERIALS } from '../../../constants/materials';
-import { useTheme } from '../../../context/theme';
+import { CounterBackdrop } from '../../parts/CounterBackdrop';
 import { Jug } from '../../parts/Jug';
 import { SteamWand } from '../../parts/SteamWand';
-import { Clip } from '../../svg/Clip';
 import { Label } from '../../svg/Label';
 import { Shaded } from '../../svg/Shaded';
 import { Carton } from './Carton';
 import { CartonEmblem } from './CartonEmblem';
 
-const { cherry, cherryLight, iron, steel, steelDark, steelLight, wood, woodDark, woodLight } =
-  MATERIALS;
-const FRAME_PATH = 'M14 0H286q14 0 14 14V266q0 14-14 14H14q-14 0-14-14V14Q0 0 14 0z';
-const TILES_PATH = Array.from({ length: 6 }, (_, row) => {
-  const joints = Array.from(
-    { length: 7 },
-    (_, column) => `M${column * 48 + (row % 2) * 24} ${row * 24}v24`
-  );
-  return `M0 ${(row + 1) * 24}H300${joints.join('')}`;
-}).join('');
+const { cherry, cherryLight, iron, steel, steelDark, steelLight, wood, woodDark } = MATERIALS;
 const OAT_COLOR = '#8f6420';
 
-const Backdrop = memo(function Backdrop() {
-  const { colors } = useTheme();
+const Fixtures = memo(function Fixtures() {
   return (
     <>
-      <Rect width={300} height={150} fill={colors.surfaceMuted} />
-      <Path d={TILES_PATH} stroke={colors.border} strokeWidth={1.5} />
-      <Shaded as={Rect} y={150} width={300} height={130} colors={[woodDark, wood]} />
       <Path d="M8 170H134V274H8z" fill="none" stroke={woodDark} strokeWidth={2} />
-      <Rect y={148} width={300} height={13} fill={woodLight} />
+
       <Shaded as={Rect} width={26} y={70} height={70} colors={[steelDark, steelLight]} />
       <Shaded
         as={Rect}
@@ -120,8 +106,8 @@ function Refrigerator({ isCold, hasReturnedCarton }) {
 export function MilkStation({ fixedIds }) {
   const isFixed = (hazardId) => fixedIds.includes(hazardId);
   return (
-    <Clip d={FRAME_PATH}>
-      <Backdrop />
+    <CounterBackdrop height={280} counterY={150}>
+      <Fixtures />
       {isFixed('wand') ? null : (
         <Path
           d="M52 108q5-6 11-4 0 6 6 9 0 6 4 10 1 5-2 7 2 9-2 9t-3-8q-6-1-7-7-5-3-4-8z"
@@ -156,6 +142,6 @@ export function MilkStation({ fixedIds }) {
       <Cloth x={42} color="#cfc6b4" isStained={!isFixed('cloth')} />
       {isFixed('cloth') ? <Cloth x={94} color={MATERIALS.waterDark} /> : null}
       <Refrigerator isCold={isFixed('refrigerator')} hasReturnedCarton={isFixed('carton')} />
-    </Clip>
+    </CounterBackdrop>
   );
 }

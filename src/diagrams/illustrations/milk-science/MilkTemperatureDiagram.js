@@ -1,8 +1,7 @@
 import { useState } from 'react';
-import { Path } from 'react-native-svg';
 
 import { MATERIALS } from '../../../constants/materials';
-import { useTheme } from '../../../context/theme';
+import { formatTemperature } from '../../../domain/converter/formatTemperature';
 import {
   getTemperatureBand,
   START_TEMPERATURE_C,
@@ -11,16 +10,16 @@ import {
 import { Canvas } from '../../Canvas';
 import { ParameterSlider } from '../../controls/ParameterSlider';
 import { Diagram } from '../../Diagram';
+import { Bubbles } from '../../parts/Bubbles';
 import { getJugLevelY, Jug } from '../../parts/Jug';
+import { Vapor } from '../../parts/Vapor';
 import { mapColor, mapRange } from '../../svg/interpolation';
 import { Meter } from '../../svg/Meter';
 import { Tag } from '../../svg/Tag';
-import { Bubbles } from './Bubbles';
 import { DialThermometer } from './DialThermometer';
-import { formatTemperature } from './formatTemperature';
 
 const MILK_LEVEL = 0.48;
-const VAPOR_PATH = 'M22 116c-9-12 9-18 0-30s6-18 2-26M148 116c9-12-9-18 0-30s-6-18-2-26';
+const VAPOR_ORIGINS = [22, 148].map((x) => ({ x, y: 116 }));
 const CURVE_TEMPERATURES_C = [5, 40, 55, 65, 70, 80];
 
 const METERS = [
@@ -85,7 +84,6 @@ function HeatedJug({ temperatureC }) {
 }
 
 export default function MilkTemperatureDiagram() {
-  const { colors } = useTheme();
   const [temperatureC, setTemperatureC] = useState(TARGET_TEMPERATURE_C);
   const band = getTemperatureBand(temperatureC);
 
@@ -96,12 +94,9 @@ export default function MilkTemperatureDiagram() {
       note="The bars are illustrative."
     >
       <Canvas height={262} description={`A thermometer in a jug of milk. ${band.label}`}>
-        <Path
-          d={VAPOR_PATH}
-          fill="none"
-          stroke={colors.textMuted}
-          strokeWidth={3}
-          strokeLinecap="round"
+        <Vapor
+          origins={VAPOR_ORIGINS}
+          height={54}
           opacity={mapRange(temperatureC, [45, 80], [0, 0.7])}
         />
         <HeatedJug temperatureC={temperatureC} />

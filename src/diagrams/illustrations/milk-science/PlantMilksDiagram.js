@@ -3,6 +3,7 @@ import { G, Path } from 'react-native-svg';
 
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { MATERIALS } from '../../../constants/materials';
+import { formatTemperature } from '../../../domain/converter/formatTemperature';
 import { HEART_MOVES } from '../../../domain/latteArt/pourMoves';
 import { getVariedLayers } from '../../../domain/latteArt/variedPour';
 import { Canvas } from '../../Canvas';
@@ -16,7 +17,6 @@ import { Tag } from '../../svg/Tag';
 import { Carton } from './Carton';
 import { CartonEmblem } from './CartonEmblem';
 import { createDiskPoints } from './createDiskPoints';
-import { formatTemperature } from './formatTemperature';
 
 const BARISTA_TOLERANCE_C = 9;
 const SPLITTING_RANGE_C = 12;

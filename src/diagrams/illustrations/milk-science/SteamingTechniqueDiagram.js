@@ -7,6 +7,7 @@ import { Canvas } from '../../Canvas';
 import { DragPoint } from '../../controls/DragPoint';
 import { getStage } from '../../controls/SequenceScrubber';
 import { Diagram } from '../../Diagram';
+import { Bubbles } from '../../parts/Bubbles';
 import { Jug } from '../../parts/Jug';
 import { SteamWand } from '../../parts/SteamWand';
 import { Arrow } from '../../svg/Arrow';
@@ -14,7 +15,6 @@ import { mapRange } from '../../svg/interpolation';
 import { Label } from '../../svg/Label';
 import { createCirclesPath, createScatter } from '../../svg/paths';
 import { Tag } from '../../svg/Tag';
-import { Bubbles } from './Bubbles';
 
 const JUG_TRANSFORM = 'translate(128 280) scale(1.35)';
 const WAND_DEGREES = -11;

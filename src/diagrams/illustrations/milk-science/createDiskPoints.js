@@ -1,6 +1,5 @@
 import { createScatter } from '../../svg/paths';
-
-const GOLDEN_ANGLE = Math.PI * (3 - Math.sqrt(5));
+import { getSpiralPoint } from '../../svg/spiral';
 
 /**
  * Returns `count` points spread evenly over a disk of `radius`, each moved by up to `jitter`.
@@ -9,10 +8,10 @@ const GOLDEN_ANGLE = Math.PI * (3 - Math.sqrt(5));
 export function createDiskPoints({ count, radius, jitter, seed }) {
   return createScatter(count, seed)
     .map(({ x, y, size }, index) => {
-      const distance = radius * Math.sqrt((index + 0.5) / count);
+      const point = getSpiralPoint(index + 0.5, radius / Math.sqrt(count));
       return {
-        x: distance * Math.cos(index * GOLDEN_ANGLE) + (2 * x - 1) * jitter,
-        y: distance * Math.sin(index * GOLDEN_ANGLE) + (2 * y - 1) * jitter,
+        x: point.x + (2 * x - 1) * jitter,
+        y: point.y + (2 * y - 1) * jitter,
         order: size,
         size: x,
       };

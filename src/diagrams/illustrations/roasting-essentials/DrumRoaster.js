@@ -3,6 +3,7 @@ import { Circle, Ellipse, G, Path, Rect } from 'react-native-svg';
 
 import { MATERIALS } from '../../../constants/materials';
 import { Bean } from '../../parts/Bean';
+import { CHROME_COLORS, COPPER_COLORS } from '../../parts/metalColors';
 import { Shaded } from '../../svg/Shaded';
 import { Burner } from './Burner';
 
@@ -27,17 +28,12 @@ const VANE_ANGLES = [15, 75, 135, 195, 255, 315];
 
 /** A drum roaster with its front plate removed. */
 export const DrumRoaster = memo(function DrumRoaster() {
-  const steelColors = [MATERIALS.steelDark, MATERIALS.steelLight, MATERIALS.steelDark];
   return (
     <G>
       <Ellipse cx={100} cy={255} rx={96} ry={5} fill={MATERIALS.shadow} />
-      <Shaded d="M136 70V4h26v84z" colors={steelColors} direction="right" />
+      <Shaded d="M136 70V4h26v84z" colors={CHROME_COLORS} direction="right" />
       <Rect x={133} y={2} width={32} height={6} rx={2} fill={MATERIALS.steelDark} />
-      <Shaded
-        d="M48 8h68L91 38v16H73V38z"
-        colors={['#a5622f', '#eab07a', '#94532a']}
-        direction="right"
-      />
+      <Shaded d="M48 8h68L91 38v16H73V38z" colors={COPPER_COLORS} direction="right" />
       <Rect x={45} y={4} width={74} height={6} rx={3} fill="#b9743c" />
       <Shaded
         d="M14 132a86 86 0 0 1 172 0v114q0 8-8 8H22q-8 0-8-8z"

@@ -2,21 +2,18 @@ import { useState } from 'react';
 import { Circle, G, Path, Rect } from 'react-native-svg';
 
 import { MATERIALS } from '../../../constants/materials';
-import { useTheme } from '../../../context/theme';
 import { Canvas } from '../../Canvas';
 import { TapTargets } from '../../controls/TapTargets';
 import { Diagram } from '../../Diagram';
 import { Bean, ROAST } from '../../parts/Bean';
+import { Magnifier } from '../../parts/Magnifier';
 import { Arrow } from '../../svg/Arrow';
-import { Clip } from '../../svg/Clip';
 import { Label } from '../../svg/Label';
-import { createCirclesPath } from '../../svg/paths';
 import { Shaded } from '../../svg/Shaded';
 import { Tag } from '../../svg/Tag';
 import { DRUM, DrumRoaster } from './DrumRoaster';
 
 const CLOSE_UP = { x: 247, y: 132, radius: 50 };
-const CLOSE_UP_PATH = createCirclesPath([{ x: 0, y: 0, radius: CLOSE_UP.radius }]);
 const AIR_COLOR = '#d9531e';
 const WAVE_PATH = 'M0 0q3-5 6 0t6 0 6 0 6 0';
 
@@ -134,17 +131,14 @@ const TARGETS = HEAT_PATHS.map(({ id, title }, index) => ({
 }));
 
 function CloseUp({ heatPath }) {
-  const { colors } = useTheme();
   return (
     <G transform={`translate(${CLOSE_UP.x} ${CLOSE_UP.y})`}>
       <Label x={0} y={-64}>
         One bean
       </Label>
-      <Clip d={CLOSE_UP_PATH}>
-        <Path d={CLOSE_UP_PATH} fill={MATERIALS.foam} />
+      <Magnifier x={0} y={0} radius={CLOSE_UP.radius} backgroundColor={MATERIALS.foam}>
         {heatPath.closeUpLayer}
-      </Clip>
-      <Path d={CLOSE_UP_PATH} fill="none" stroke={colors.accent} strokeWidth={2.5} />
+      </Magnifier>
       {heatPath.summary.map((line, index) => (
         <Label key={line} x={0} y={66 + index * 17} color="text" isStrong>
           {line}

@@ -16,9 +16,9 @@ import { Bean, getRoastColor, ROAST } from '../../parts/Bean';
 import { mapRange } from '../../svg/interpolation';
 import { Label } from '../../svg/Label';
 import { createCirclesPath } from '../../svg/paths';
+import { Reading } from '../../svg/Reading';
 import { Shaded } from '../../svg/Shaded';
 import { Burner } from './Burner';
-import { Readout } from './Readout';
 import { RoastAxes } from './RoastAxes';
 import { createProbePath, createRoastChart, createTimePath, formatMinutes } from './roastChart';
 
@@ -165,11 +165,24 @@ export default function RoastCurvesDiagram() {
         <RoastAxes chart={CHART} />
         <Curve roast={roast} />
         <Burner x={33} y={256} flameCount={3} flameHeight={heatPercent * 0.36} />
-        <Readout x={108} y={228} label="First crack" value={formatMinutes(roast.firstCrackMin)} />
-        <Readout x={178} y={228} label="Drop" value={formatMinutes(roast.dropMin)} />
-        <Readout
+        <Reading
+          x={108}
+          y={238}
+          anchor="middle"
+          label="First crack"
+          value={formatMinutes(roast.firstCrackMin)}
+        />
+        <Reading
+          x={178}
+          y={238}
+          anchor="middle"
+          label="Drop"
+          value={formatMinutes(roast.dropMin)}
+        />
+        <Reading
           x={254}
-          y={228}
+          y={238}
+          anchor="middle"
           label="Development"
           value={`${Math.round(roast.developmentPercent)}%`}
         />

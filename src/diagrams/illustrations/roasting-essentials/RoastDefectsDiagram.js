@@ -2,12 +2,11 @@ import { useState } from 'react';
 import { Circle, Ellipse, G, Rect } from 'react-native-svg';
 
 import { MATERIALS } from '../../../constants/materials';
-import { useTheme } from '../../../context/theme';
 import { Canvas } from '../../Canvas';
 import { TapTargets } from '../../controls/TapTargets';
 import { Diagram } from '../../Diagram';
+import { Magnifier } from '../../parts/Magnifier';
 import { Label } from '../../svg/Label';
-import { Shaded } from '../../svg/Shaded';
 import { ROAST_SAMPLES } from './roastSamples';
 import { SampleBean, SampleSection } from './SampleBean';
 
@@ -23,22 +22,13 @@ const TARGETS = ROAST_SAMPLES.map((sample, index) => ({
   height: 80,
 }));
 
-function Loupe({ x, label, children }) {
-  const { colors } = useTheme();
+function CloseUp({ x, label, children }) {
   return (
     <G>
-      <Shaded
-        as={Circle}
-        cx={x}
-        cy={61}
-        r={59}
-        colors={[MATERIALS.porcelain, MATERIALS.porcelainShade]}
-        direction="sphere"
-        stroke={colors.accent}
-        strokeWidth={2.5}
-      />
-      {children}
-      <Label x={x} y={132}>
+      <Magnifier x={x} y={62} radius={58}>
+        {children}
+      </Magnifier>
+      <Label x={x} y={134}>
         {label}
       </Label>
     </G>
@@ -62,12 +52,12 @@ export default function RoastDefectsDiagram() {
         description="Six roasted beans on white paper, with one magnified whole and cut in half"
         overlay={<TapTargets targets={TARGETS} selectedId={sampleId} onSelect={handleSelect} />}
       >
-        <Loupe x={80} label="Outside">
-          <SampleBean sample={selectedSample} x={80} y={61} size={94} rotation={24} />
-        </Loupe>
-        <Loupe x={220} label="Cut in half">
-          <SampleSection sample={selectedSample} x={220} y={64} />
-        </Loupe>
+        <CloseUp x={80} label="Outside">
+          <SampleBean sample={selectedSample} size={94} rotation={24} />
+        </CloseUp>
+        <CloseUp x={220} label="Cut in half">
+          <SampleSection sample={selectedSample} />
+        </CloseUp>
         <Rect
           x={1}
           y={146}

@@ -8,6 +8,7 @@ import { DragPoint } from '../../controls/DragPoint';
 import { getStage } from '../../controls/SequenceScrubber';
 import { Diagram } from '../../Diagram';
 import { Bean, getRoastColor, ROAST } from '../../parts/Bean';
+import { DigitalScale } from '../../parts/DigitalScale';
 import { mapRange } from '../../svg/interpolation';
 import { Label } from '../../svg/Label';
 import { Meter } from '../../svg/Meter';
@@ -67,7 +68,7 @@ function WeighedBeans({ darkness }) {
   const swelling = mapRange(darkness, [0, 1], [0.94, 1.1]);
   return (
     <G transform="translate(90 100)">
-      <Ellipse cy={64} rx={84} ry={5} fill={MATERIALS.shadow} />
+      <Ellipse cy={59} rx={84} ry={5} fill={MATERIALS.shadow} />
       <Path d="M-86 0a86 96 0 0 1 172 0z" fill={MATERIALS.cremaLight} fillOpacity={0.3} />
       <G transform={`scale(${swelling})`}>
         {PILE.map(([x, y, rotation], index) => (
@@ -86,31 +87,15 @@ function WeighedBeans({ darkness }) {
         colors={[MATERIALS.porcelain, MATERIALS.porcelainShade]}
         stroke={MATERIALS.porcelainEdge}
       />
-      <Rect x={-66} y={26} width={132} height={5} rx={2} fill={MATERIALS.steel} />
-      <Shaded
-        as={Rect}
-        x={-76}
-        y={31}
-        width={152}
-        height={32}
-        rx={7}
-        colors={['#5e5954', '#37332f']}
-      />
-      <Label
-        x={0}
-        y={47}
-        size={18}
-        color={MATERIALS.milk}
-        isStrong
-      >{`${formatFixed(weightG, 1)} g`}</Label>
-      <Label x={0} y={80}>
+      <DigitalScale x={0} y={26} readings={[`${formatFixed(weightG, 1)} g`]} />
+      <Label x={0} y={76}>
         from 100 g of green
       </Label>
     </G>
   );
 }
 
-const RoastScale = memo(function RoastScale() {
+const RoastSwatches = memo(function RoastSwatches() {
   const darknessValues = [0, 1, 2, 3, 4, 5, 6].map((index) => index / 6);
   return (
     <G>
@@ -185,7 +170,7 @@ export default function RoastLevelsDiagram() {
             fraction={mapRange(darkness, [0, 1], range)}
           />
         ))}
-        <RoastScale />
+        <RoastSwatches />
       </Canvas>
     </Diagram>
   );

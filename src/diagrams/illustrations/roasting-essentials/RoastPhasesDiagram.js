@@ -1,5 +1,5 @@
 import { memo, useState } from 'react';
-import { Circle, G, Path, Rect } from 'react-native-svg';
+import { G, Path, Rect } from 'react-native-svg';
 
 import { MATERIALS } from '../../../constants/materials';
 import { useTheme } from '../../../context/theme';
@@ -7,9 +7,10 @@ import { getProbeTemperatureC } from '../../../domain/roasting/roastCurve';
 import { Canvas } from '../../Canvas';
 import { getStage, SequenceScrubber } from '../../controls/SequenceScrubber';
 import { Diagram } from '../../Diagram';
+import { Magnifier } from '../../parts/Magnifier';
+import { ChartMarker } from '../../svg/ChartMarker';
 import { Label } from '../../svg/Label';
-import { Shaded } from '../../svg/Shaded';
-import { Readout } from './Readout';
+import { Reading } from '../../svg/Reading';
 import { RoastAxes } from './RoastAxes';
 import { createProbePath, createRoastChart, formatMinutes } from './roastChart';
 import { RoastingBean } from './RoastingBean';
@@ -67,33 +68,18 @@ export default function RoastPhasesDiagram() {
         height={302}
         description="A coffee bean that swells and darkens, above its temperature curve"
       >
-        <G transform="translate(84 86)">
-          <Shaded
-            as={Circle}
-            r={82}
-            colors={[MATERIALS.porcelain, MATERIALS.porcelainShade]}
-            direction="sphere"
-            stroke={MATERIALS.porcelainEdge}
-          />
+        <Magnifier x={84} y={86} radius={80}>
           <RoastingBean elapsedMin={elapsedMin} stageId={stage.id} />
-        </G>
-        <Readout
-          x={176}
-          y={22}
-          anchor="start"
+        </Magnifier>
+        <Reading
+          x={178}
+          y={34}
           label={isCooling ? 'Dropped at' : 'Time'}
           value={formatMinutes(elapsedMin)}
           size={21}
         />
-        <Readout
-          x={176}
-          y={72}
-          anchor="start"
-          label="Probe"
-          value={`${Math.round(temperatureC)} °C`}
-          size={21}
-        />
-        <Readout x={176} y={122} anchor="start" label="Smells of" value={stage.smell} size={14} />
+        <Reading x={178} y={84} label="Probe" value={`${Math.round(temperatureC)} °C`} size={21} />
+        <Reading x={178} y={134} label="Smells of" value={stage.smell} size={14} />
         <PhaseBands />
         <RoastAxes chart={CHART} />
         <Path
@@ -110,14 +96,7 @@ export default function RoastPhasesDiagram() {
           strokeWidth={2.5}
           strokeLinecap="round"
         />
-        <Circle
-          cx={CHART.getX(elapsedMin)}
-          cy={CHART.getY(temperatureC)}
-          r={6}
-          fill={colors.primary}
-          stroke={colors.surface}
-          strokeWidth={2}
-        />
+        <ChartMarker x={CHART.getX(elapsedMin)} y={CHART.getY(temperatureC)} />
       </Canvas>
       <SequenceScrubber
         label="Roast time"

@@ -2,11 +2,16 @@ import { G, Path } from 'react-native-svg';
 
 import { MATERIALS } from '../../../constants/materials';
 import { Bean, ROAST } from '../../parts/Bean';
+import { Vapor } from '../../parts/Vapor';
 import { Arrow } from '../../svg/Arrow';
 import { mapRange } from '../../svg/interpolation';
 import { DROP_MIN, FIRST_CRACK_MIN, SECOND_CRACK_MIN, YELLOW_MIN } from './roastStages';
 
-const STEAM_PATH = 'M-24-42q-6-7 0-13t0-13M0-52q-6-6 0-12t0-11M26-48q-6-6 0-11t0-10';
+const VAPOR_ORIGINS = [
+  { x: -24, y: -42 },
+  { x: 0, y: -50 },
+  { x: 26, y: -47 },
+];
 const CHAFF_FLAKE_PATH = 'M0 0q6-8 15-4-2 3 0 7Q6 6 0 0z';
 const FRACTURES_PATH = 'M3-47l-7 9 4 6-5 7M-3 47l7-9-3-6 5-6';
 const FINE_FRACTURES_PATH = 'M-35-10l9 4 3 7 6 1M35 10l-9-3-2-7-7-2';
@@ -52,12 +57,10 @@ export function RoastingBean({ elapsedMin, stageId }) {
   const fracture = { fill: 'none', stroke: '#1a0d08', strokeWidth: 1.6, strokeLinejoin: 'round' };
   return (
     <G>
-      <Path
-        d={STEAM_PATH}
-        fill="none"
-        stroke={MATERIALS.waterDark}
-        strokeWidth={3}
-        strokeLinecap="round"
+      <Vapor
+        origins={VAPOR_ORIGINS}
+        height={24}
+        color={MATERIALS.waterDark}
         opacity={mapRange(elapsedMin, [0, 2, 5, 7], [0.2, 0.9, 0.6, 0])}
       />
       <Bean

@@ -58,11 +58,11 @@ export const SampleBean = memo(function SampleBean({ sample, size, ...placement 
   );
 });
 
-/** The roast `sample` cut across its middle, with its flat face down. */
-export function SampleSection({ sample, x, y }) {
+/** The roast `sample` cut across its middle, centered on the origin with its flat face down. */
+export function SampleSection({ sample }) {
   const { roast, coreRoast } = sample;
   return (
-    <G transform={`translate(${x} ${y})`}>
+    <G transform="translate(0 3)">
       <Shaded
         d={SECTION_PATH}
         direction="radial"

@@ -1,12 +1,14 @@
 import { memo, useState } from 'react';
-import { Circle, Ellipse, G, Path } from 'react-native-svg';
+import { Ellipse, G, Path } from 'react-native-svg';
 
 import { MATERIALS } from '../../../constants/materials';
 import { useTheme } from '../../../context/theme';
 import { Canvas } from '../../Canvas';
 import { ParameterSlider } from '../../controls/ParameterSlider';
+import { getStage } from '../../controls/SequenceScrubber';
 import { Diagram } from '../../Diagram';
 import { Chocolate, HoneyJar, Lemon } from '../../parts/Foods';
+import { ChartMarker } from '../../svg/ChartMarker';
 import { mapRange } from '../../svg/interpolation';
 import { Label } from '../../svg/Label';
 import { createLinePath } from '../../svg/paths';
@@ -96,7 +98,6 @@ const Curves = memo(function Curves() {
 });
 
 function TasteLevel({ taste: { label, Food, x, color, getIntensity }, extraction }) {
-  const { colors } = useTheme();
   const intensity = getIntensity(extraction);
   const size = mapRange(intensity, [0, 1], [18, 90]);
   return (
@@ -112,14 +113,7 @@ function TasteLevel({ taste: { label, Food, x, color, getIntensity }, extraction
         strokeWidth={3}
         strokeLinecap="round"
       />
-      <Circle
-        cx={getChartX(extraction)}
-        cy={getChartY(intensity)}
-        r={6}
-        fill={color}
-        stroke={colors.surface}
-        strokeWidth={2}
-      />
+      <ChartMarker x={getChartX(extraction)} y={getChartY(intensity)} color={color} />
     </G>
   );
 }
@@ -127,7 +121,7 @@ function TasteLevel({ taste: { label, Food, x, color, getIntensity }, extraction
 export default function AciditySweetnessBitternessDiagram() {
   const { colors } = useTheme();
   const [extraction, setExtraction] = useState(0.34);
-  const zone = ZONES.findLast(({ start }) => extraction >= start);
+  const zone = getStage(ZONES, extraction);
 
   return (
     <Diagram

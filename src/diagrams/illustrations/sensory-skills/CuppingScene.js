@@ -3,11 +3,11 @@ import { G, Path, Rect } from 'react-native-svg';
 import { MATERIALS } from '../../../constants/materials';
 import { formatClock } from '../../../domain/time/formatClock';
 import { Cup, getCupLevelY } from '../../parts/Cup';
+import { GooseneckKettle } from '../../parts/GooseneckKettle';
 import { GroundsLayer } from '../../parts/GroundsLayer';
 import { mapColor, mapRange } from '../../svg/interpolation';
 import { Label } from '../../svg/Label';
 import { createCirclesPath, createScatter } from '../../svg/paths';
-import { GooseneckKettle } from '../advanced-brewing/GooseneckKettle';
 import { CuppingSpoon } from './CuppingSpoon';
 import { STARTS } from './cuppingStages';
 
@@ -148,7 +148,7 @@ export function CuppingScene({ progress, stageId }) {
         <G>
           <Path d="M138 56q10 8 11 40v104" fill="none" stroke={MATERIALS.water} strokeWidth={4} />
           <G transform="translate(138 56) scale(0.88)">
-            <GooseneckKettle x={0} y={0} tiltDeg={20} />
+            <GooseneckKettle x={0} y={0} tiltDegrees={20} />
           </G>
         </G>
       ) : (

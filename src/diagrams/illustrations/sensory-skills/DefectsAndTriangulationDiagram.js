@@ -1,9 +1,9 @@
 import { useState } from 'react';
-import { Circle, G, Path } from 'react-native-svg';
+import { Circle, G, Path, Rect } from 'react-native-svg';
 
 import { Button } from '../../../components/Button';
 import { MATERIALS } from '../../../constants/materials';
-import { Canvas } from '../../Canvas';
+import { Canvas, CANVAS_WIDTH } from '../../Canvas';
 import { TapTargets } from '../../controls/TapTargets';
 import { Diagram } from '../../Diagram';
 import { CupTop } from '../../parts/CupTop';
@@ -96,7 +96,10 @@ export default function DefectsAndTriangulationDiagram() {
         }
       >
         <Shaded
-          d="M16 0H284q16 0 16 16V210q0 16-16 16H16q-16 0-16-16V16Q0 0 16 0z"
+          as={Rect}
+          width={CANVAS_WIDTH}
+          height={226}
+          rx={14}
           colors={[MATERIALS.woodLight, MATERIALS.wood]}
           direction="diagonal"
         />

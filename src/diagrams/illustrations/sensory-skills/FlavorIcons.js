@@ -1,7 +1,7 @@
 import { Circle, Ellipse, G, Path } from 'react-native-svg';
 
 import { MATERIALS } from '../../../constants/materials';
-import { FoodFrame } from '../../parts/Foods';
+import { Almond, FoodFrame } from '../../parts/Foods';
 import { Shaded } from '../../svg/Shaded';
 
 const BERRY_CENTERS = [
@@ -69,19 +69,7 @@ export function SugarCubes(props) {
 export function Nuts(props) {
   return (
     <FoodFrame {...props}>
-      <G transform="translate(-12 -3) rotate(-16)">
-        <Shaded
-          d="M0-27C14-14 18 4 12 17 7 27-7 27-12 17-18 4-14-14 0-27z"
-          colors={['#d08f52', '#8f5023']}
-          direction="sphere"
-        />
-        <Path
-          d="M0-18v36M-5-12q-5 14-2 26M5-12q5 14 2 26"
-          fill="none"
-          stroke={MATERIALS.coffee}
-          strokeOpacity={0.5}
-        />
-      </G>
+      <Almond x={-12} y={-3} rotation={-16} />
       <Shaded
         d="M14-9C26-3 31 6 30 14 28 30 0 30-2 14-3 6 2-3 14-9z"
         colors={['#a9642f', '#552a12']}

@@ -14,7 +14,7 @@ import { SENSES } from './senses';
 
 const TAG = { x: 46, firstY: 22, width: 90, height: 32, pitch: 43 };
 const HEAD_OFFSET = 'translate(12 0)';
-const COFFEE_LAYERS = createEspressoLayers(0.8);
+const COFFEE_LAYERS = createEspressoLayers(0.64);
 const SIP_PATH =
   'M137 155C146 146 166 142 180 148C186 151 190 156 192 161C178 149 152 149 137 155Z';
 const NOSE_CLIP_PATH = 'M126 110 92 122q-4 2-2 6t6 3l33-12q4-2 3-6t-6-3z';

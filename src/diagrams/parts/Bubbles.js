@@ -1,7 +1,7 @@
 import { Path } from 'react-native-svg';
 
-import { MATERIALS } from '../../../constants/materials';
-import { createCirclesPath, createScatter } from '../../svg/paths';
+import { MATERIALS } from '../../constants/materials';
+import { createCirclesPath, createScatter } from '../svg/paths';
 
 const WIDTH = 92;
 const SIZES = createScatter(70, 8).map(({ size }) => 0.55 + 0.45 * size);

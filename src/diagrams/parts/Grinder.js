@@ -1,12 +1,12 @@
 import { memo } from 'react';
 import { Ellipse, G, Path, Rect } from 'react-native-svg';
 
-import { MATERIALS } from '../../../constants/materials';
-import { Bean } from '../../parts/Bean';
-import { CHROME_COLORS } from '../../parts/Portafilter';
-import { Clip } from '../../svg/Clip';
-import { createCirclesPath, createScatter } from '../../svg/paths';
-import { Shaded } from '../../svg/Shaded';
+import { MATERIALS } from '../../constants/materials';
+import { Clip } from '../svg/Clip';
+import { createCirclesPath, createScatter } from '../svg/paths';
+import { Shaded } from '../svg/Shaded';
+import { Bean } from './Bean';
+import { CHROME_COLORS } from './metalColors';
 
 const HOPPER_PATH = 'M-34-188h68v28l-22 28h-24l-22-28z';
 const BODY_COLORS = [MATERIALS.iron, '#77716b', MATERIALS.iron, '#35312e'];
@@ -37,9 +37,7 @@ const Housing = memo(function Housing() {
       <Clip d={HOPPER_PATH}>
         <Path d="M-34-168h68v36h-68z" fill={MATERIALS.espresso} />
         {BEAN_POSITIONS.map(([x, y], index) => (
-          <G key={index} transform={`translate(${x} ${y}) rotate(${index * 67})`}>
-            <Bean size={18} roast={0.6} />
-          </G>
+          <Bean key={index} x={x} y={y} size={18} rotation={index * 67} roast={0.6} />
         ))}
       </Clip>
       <Rect x={-37} y={-193} width={74} height={7} rx={3} fill={MATERIALS.iron} />
@@ -81,9 +79,9 @@ const Housing = memo(function Housing() {
 });
 
 /** A conical burr grinder that stands on (`x`, `y`), with a window onto its burrs. */
-export function CutawayGrinder({ x, y, isRunning }) {
+export function Grinder({ x, y, scale = 1, isRunning = false }) {
   return (
-    <G transform={`translate(${x} ${y})`}>
+    <G transform={`translate(${x} ${y}) scale(${scale})`}>
       <Housing />
       {isRunning ? (
         <G>

@@ -1,4 +1,4 @@
-import { convertValue } from '../../../domain/converter/conversion';
+import { convertValue } from './conversion';
 
 /** Returns `temperatureC` in both scales, such as `60 °C (140 °F)`. */
 export function formatTemperature(temperatureC) {
