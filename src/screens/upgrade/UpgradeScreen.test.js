@@ -2,7 +2,8 @@ import { screen } from '@testing-library/react-native';
 
 import { createFakeBilling } from '../../../dev/fakeBilling';
 import { createCourseSamples } from '../../../dev/samples/course';
-import { advanceTime, press, renderApp, setAppState } from '../../../test/renderApp';
+import { advanceTime, press, renderApp, setAppState, typeText } from '../../../test/renderApp';
+import { readStoredData } from '../../../test/storage';
 
 const PRO_MODULE_PATH = '/learn/latte-art-mastery';
 const queryUpgrade = () => screen.queryByRole('heading', { name: 'Finish the craft' });
@@ -98,6 +99,15 @@ test('unlocks after a restore', async () => {
   expect(queryUpgrade()).toBeNull();
 });
 
+test("opens the store's subscription page for a subscriber", async () => {
+  const links = { openUrl: jest.fn(async () => {}) };
+  await renderApp({ path: '/upgrade', billing: 'yearly', services: { links } });
+
+  await press('Manage subscription');
+
+  expect(links.openUrl).toHaveBeenCalledWith('https://apps.apple.com/account/subscriptions');
+});
+
 describe('when Pro lapses in the background', () => {
   async function lapseWhileOn(path) {
     await renderApp({
@@ -113,6 +123,26 @@ describe('when Pro lapses in the background', () => {
     await lapseWhileOn('/learn');
 
     expect(screen.getAllByRole('button', { name: /needs Pro/ })).toHaveLength(4);
+  });
+
+  test('lets an open tool save its result', async () => {
+    await lapseWhileOn('/tools/lab');
+    await typeText('TDS', '1.35');
+    await typeText('Beverage', '300');
+    await typeText('Dose', '20');
+
+    await press('Save result');
+
+    expect(await readStoredData('extractionCalc')).toMatchObject([{ eyPct: 20.25 }]);
+  });
+
+  test('locks a tool once it is closed', async () => {
+    await lapseWhileOn('/tools/lab');
+    await press('Go back');
+
+    await press(/Extraction lab/);
+
+    expect(queryUpgrade()).toBeOnTheScreen();
   });
 
   test('lets an open lesson be finished', async () => {
