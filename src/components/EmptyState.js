@@ -6,22 +6,20 @@ import { Button } from './Button';
 import { EmptyCupDrawing } from './EmptyCupDrawing';
 import { IconBadge } from './IconBadge';
 
-/** A drawing, one sentence and one action. `drawing` replaces the cup and its `icon` badge. */
-export function EmptyState({ icon, drawing, title, message, actionLabel, onAction }) {
+/** A drawing, one sentence and one action. `icon` is the badge on the drawn cup. */
+export function EmptyState({ icon, title, message, actionLabel, onAction }) {
   return (
     <View style={styles.container}>
-      {drawing ?? (
-        <View aria-hidden>
-          <EmptyCupDrawing />
-          <IconBadge
-            name={icon}
-            size={48}
-            color="onPrimary"
-            background="primary"
-            style={styles.badge}
-          />
-        </View>
-      )}
+      <View aria-hidden>
+        <EmptyCupDrawing />
+        <IconBadge
+          name={icon}
+          size={48}
+          color="onPrimary"
+          background="primary"
+          style={styles.badge}
+        />
+      </View>
       <AppText variant="title" role="heading" align="center">
         {title}
       </AppText>

@@ -28,21 +28,18 @@ export function NumberField({
   footer,
   minBodyWidth = MIN_BODY_WIDTH,
   onStep,
-  onFocus,
-  onBlur,
   style,
   ...props
 }) {
   const styles = useStyles();
   const fontScale = useFontScale();
-  const { frameProps, inputProps } = useFieldFocus({ onFocus: handleFocus, onBlur });
+  const { frameProps, inputProps } = useFieldFocus({ onFocus: handleFocus });
   // On Android, `selectTextOnFocus` selects again at the next layout. This input resizes with its
   // text, so the second digit that the user typed would replace the first.
   const isAndroid = Platform.OS === 'android';
 
   function handleFocus() {
     if (isAndroid) inputProps.ref.current.setSelection(0, value.length);
-    onFocus?.();
   }
 
   return (

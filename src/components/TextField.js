@@ -7,9 +7,9 @@ import { AppText } from './AppText';
 import { FieldFrame } from './FieldFrame';
 
 /** A labelled TextInput. It has no `maxLength`, which would silently cut pasted text. */
-export function TextField({ label, errorMessage, onFocus, onBlur, style, ...props }) {
+export function TextField({ label, errorMessage, style, ...props }) {
   const styles = useStyles();
-  const { frameProps, inputProps } = useFieldFocus({ onFocus, onBlur });
+  const { frameProps, inputProps } = useFieldFocus();
 
   return (
     <FieldFrame {...frameProps} errorMessage={errorMessage} style={style}>

@@ -3,7 +3,7 @@ import { useRef, useState } from 'react';
 import { useTheme } from '../context/theme';
 
 /** Returns `{ frameProps, inputProps }`, which connect a FieldFrame to its TextInput. */
-export function useFieldFocus({ onFocus, onBlur }) {
+export function useFieldFocus({ onFocus } = {}) {
   const { colors, isDark } = useTheme();
   const inputRef = useRef(null);
   const [isFocused, setIsFocused] = useState(false);
@@ -19,10 +19,7 @@ export function useFieldFocus({ onFocus, onBlur }) {
         setIsFocused(true);
         onFocus?.();
       },
-      onBlur() {
-        setIsFocused(false);
-        onBlur?.();
-      },
+      onBlur: () => setIsFocused(false),
     },
   };
 }

@@ -1,4 +1,4 @@
-/** `formatCount(2, 'lesson')` returns "2 lessons". */
-export function formatCount(count, singular, plural = `${singular}s`) {
-  return `${count} ${count === 1 ? singular : plural}`;
+/** `formatCount(2, 'lesson')` returns "2 lessons". `noun` must have a regular plural. */
+export function formatCount(count, noun) {
+  return `${count} ${noun}${count === 1 ? '' : 's'}`;
 }

@@ -20,7 +20,7 @@ const MESSAGES_BY_PROBLEM = {
 /** Keeps its text to itself, so that a keystroke does not re-render the answer. */
 export function QuestionInput({ onAsk }) {
   const styles = useStyles();
-  const { frameProps, inputProps } = useFieldFocus({});
+  const { frameProps, inputProps } = useFieldFocus();
   const [{ text, problem }, setState] = useState({ text: '', problem: null });
 
   function submitQuestion() {
