@@ -1,14 +1,16 @@
 import * as DocumentPicker from 'expo-document-picker';
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
 
+export const CAPTURE_DIRECTORY_NAME = 'captures';
 const EXPORT_DIRECTORY_NAME = 'exports';
+const PICKER_DIRECTORY_NAME = 'DocumentPicker';
 
 // Where this app and the Expo modules put user content. The rest of the cache must stay: it holds
 // copies of bundled fonts, whose URIs expo-asset remembers.
 const USER_CACHE_DIRECTORY_NAMES = [
   EXPORT_DIRECTORY_NAME,
-  'captures',
-  'DocumentPicker',
+  CAPTURE_DIRECTORY_NAME,
+  PICKER_DIRECTORY_NAME,
   'ImageManipulator',
   'ImagePicker',
   'Print',
@@ -21,7 +23,7 @@ export function getExportFile(fileName) {
   return new File(directory, fileName);
 }
 
-function deleteCacheDirectory(name) {
+export function deleteCacheDirectory(name) {
   const directory = new Directory(Paths.cache, name);
   if (directory.exists) directory.delete();
 }
@@ -61,6 +63,6 @@ export const files = {
     return { size: file.size, readRange: (offset, length) => readRange(file, offset, length) };
   },
 
-  deletePickedFile: () => deleteCacheDirectory('DocumentPicker'),
+  deletePickedFile: () => deleteCacheDirectory(PICKER_DIRECTORY_NAME),
   deleteCachedUserFiles: () => USER_CACHE_DIRECTORY_NAMES.forEach(deleteCacheDirectory),
 };
