@@ -6,7 +6,7 @@ import { getActiveTicket, getQueuedTickets } from './queue';
 import { findViolatedRuleIds, QUEUE_RULE_ID } from './rules';
 import { createPracticeTickets, createTimedTickets, ROUND_DURATION_MS } from './tickets';
 
-const MAX_BACKGROUND_MS = 30000;
+export const MAX_BACKGROUND_MS = 30000;
 
 /** Returns a running round. Its `status` is `running`, `paused`, `finished` or `abandoned`. */
 export function createRound({ isPractice, nowMs, getRandomNumber }) {

@@ -6,9 +6,10 @@ import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Notice } from '../../components/Notice';
-import { DARK_COLORS, SPACING } from '../../constants/theme';
+import { SPACING } from '../../constants/theme';
 import { useDialogs } from '../../context/dialogs';
 import { useServices } from '../../context/services';
+import { useTheme } from '../../context/theme';
 import { getYearlySavingsPct } from '../../domain/billing/savings';
 import { useSaveAction } from '../../hooks/useSaveAction';
 import { PlanOption } from './PlanOption';
@@ -55,13 +56,14 @@ function PlanPicker({ products }) {
 
 /** The plans with the store's prices. Without prices it offers a retry, and shows none. */
 export function PlanOffer() {
+  const { colors } = useTheme();
   const { status, products, retry } = useProducts();
   if (status === 'ready') return <PlanPicker products={products} />;
 
   if (status === 'loading') {
     return (
       <Card style={styles.loading}>
-        <ActivityIndicator aria-hidden color={DARK_COLORS.accent} />
+        <ActivityIndicator aria-hidden color={colors.accent} />
         <AppText variant="small" color="textMuted" align="center">
           Getting prices from the store…
         </AppText>

@@ -1,7 +1,7 @@
 import { usePreventRemove } from '@react-navigation/native';
 
 import { MessageScreen } from '../../../components/screen/MessageScreen';
-import { createRound, reduceRound } from '../../../domain/rush/round';
+import { createRound, MAX_BACKGROUND_MS, reduceRound } from '../../../domain/rush/round';
 import { scoreRound, summarizeRound } from '../../../domain/rush/score';
 import { DrillDebrief } from '../results/DrillDebrief';
 import { useDrillState } from '../useDrillState';
@@ -39,7 +39,7 @@ export function RushRound({ isPractice, onStartRush, onExit }) {
         barTitle="Rush simulator"
         icon="walk"
         title="The queue went home"
-        message="You were away for more than 30 seconds, so this round ended without a score."
+        message={`You were away for more than ${MAX_BACKGROUND_MS / 1000} seconds, so this round ended without a score.`}
         actionLabel="Start a new rush"
         onAction={onStartRush}
       />
