@@ -4,12 +4,12 @@ import * as Sharing from 'expo-sharing';
 import { Platform, Share } from 'react-native';
 import { captureRef } from 'react-native-view-shot';
 
-import { createReviewRecord } from '../../../test/createReviewRecord';
-import { listFiles } from '../../../test/mocks/memoryDisk';
-import { advanceTime, press, renderApp } from '../../../test/renderApp';
-import { failWrites, readStoredData } from '../../../test/storage';
-import { createDraft } from '../../domain/reviews/draft';
-import { photos } from '../../services/photos';
+import { createReviewRecord } from '../../../../test/createReviewRecord';
+import { listFiles } from '../../../../test/mocks/memoryDisk';
+import { advanceTime, press, renderApp } from '../../../../test/renderApp';
+import { failWrites, readStoredData } from '../../../../test/storage';
+import { createDraft } from '../../../domain/reviews/draft';
+import { photos } from '../../../services/photos';
 
 const SHARE_TEXT = 'Flat white at Corner Bar\n★★★★☆ 4 of 5 stars\n\nSweet and glossy.';
 
