@@ -14,6 +14,11 @@ export async function advanceTime(durationMs = 0) {
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
 
+/** Changes the clock without running any timer, as for a suspended or killed process. */
+export function shiftClock(durationMs) {
+  jest.setSystemTime(Date.now() + durationMs);
+}
+
 export async function settleApp() {
   for (let passIndex = 0; passIndex < SETTLE_PASS_COUNT; passIndex += 1) await advanceTime();
 }
@@ -47,6 +52,14 @@ export async function renderApp({
 /** Presses the control that has the accessible `name`, and waits for the result. */
 export async function press(name, role = 'button') {
   fireEvent.press(screen.getByRole(role, { name }));
+  await settleApp();
+}
+
+/** Presses the button that has the accessible `name` twice, before the first press settles. */
+export async function pressTwice(name) {
+  const button = screen.getByRole('button', { name });
+  fireEvent.press(button);
+  fireEvent.press(button);
   await settleApp();
 }
 

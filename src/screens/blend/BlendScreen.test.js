@@ -18,7 +18,7 @@ const BLEND = {
   extrasMinor: 0,
 };
 
-function openBuilder({ currencyCode = 'USD', data } = {}) {
+function renderBuilder({ currencyCode = 'USD', data } = {}) {
   const services = { locale: { decimalSeparator: '.', currencyCode } };
   return renderApp({ path: '/tools/blend', billing: 'monthly', data, services });
 }
@@ -46,7 +46,7 @@ test('acceptance check 7, Pro lock: Blend builder opens an Upgrade screen that s
 });
 
 test('acceptance check 8, blend costing: 24.00 a kilo, 0.43 a shot and a price of 1.44', async () => {
-  await openBuilder();
+  await renderBuilder();
 
   await enterBlend();
   await typeText('Dose', '18');
@@ -58,7 +58,7 @@ test('acceptance check 8, blend costing: 24.00 a kilo, 0.43 a shot and a price o
 });
 
 test('disables Save and shows the remainder until shares total 100', async () => {
-  await openBuilder();
+  await renderBuilder();
 
   await enterBlend();
   await enterBean(1, '30.00', '39.98');
@@ -68,7 +68,7 @@ test('disables Save and shows the remainder until shares total 100', async () =>
 });
 
 test('gives an added bean the remaining share', async () => {
-  await openBuilder();
+  await renderBuilder();
   await enterBean(0, '20', '35');
 
   await press('Add bean');
@@ -77,7 +77,7 @@ test('gives an added bean the remaining share', async () => {
 });
 
 test('limits a blend to 10 beans', async () => {
-  await openBuilder();
+  await renderBuilder();
 
   for (let beanCount = 2; beanCount < 10; beanCount += 1) await press('Add bean');
 
@@ -85,7 +85,7 @@ test('limits a blend to 10 beans', async () => {
 });
 
 test('removes the chosen bean', async () => {
-  await openBuilder();
+  await renderBuilder();
   await enterBlend();
 
   await press('Remove Bean 1');
@@ -94,7 +94,7 @@ test('removes the chosen bean', async () => {
 });
 
 test('reprices the typed numbers in another currency', async () => {
-  await openBuilder();
+  await renderBuilder();
   await enterBlend();
 
   await selectOption('Currency', 'EUR');
@@ -103,7 +103,7 @@ test('reprices the typed numbers in another currency', async () => {
 });
 
 test('stores money in minor units of the region’s currency', async () => {
-  await openBuilder({ currencyCode: 'GBP' });
+  await renderBuilder({ currencyCode: 'GBP' });
   await enterBlend();
 
   await press('Save');
@@ -114,7 +114,7 @@ test('stores money in minor units of the region’s currency', async () => {
 });
 
 test('reopens a blend in its own currency in another region', async () => {
-  await openBuilder({ currencyCode: 'EUR', data: { blend: [BLEND] } });
+  await renderBuilder({ currencyCode: 'EUR', data: { blend: [BLEND] } });
   await press('Saved blends');
 
   await press(/^House/);
@@ -123,14 +123,14 @@ test('reopens a blend in its own currency in another region', async () => {
 });
 
 test('keeps the draft while a saved blend is edited', async () => {
-  await openBuilder({ data: { blend: [BLEND] } });
+  await renderBuilder({ data: { blend: [BLEND] } });
   await typeText('Blend name', 'Winter');
   await press('Saved blends');
   await press(/^House/);
 
   await typeText('Margin', '75');
   await press('Save');
-  await openBuilder();
+  await renderBuilder();
 
   expect(await readStoredData('blend')).toEqual([{ ...BLEND, marginPct: 75 }]);
   expect(screen.getByLabelText('Blend name')).toHaveDisplayValue('Winter');
@@ -141,7 +141,7 @@ test.each([
   ['Keep both', ['JPY', 'USD']],
   ['Cancel', ['JPY']],
 ])('applies the choice %s when the name is already saved', async (choice, expectedCurrencies) => {
-  await openBuilder({ data: { blend: [BLEND] } });
+  await renderBuilder({ data: { blend: [BLEND] } });
   await enterBlend();
   await typeText('Blend name', 'House');
 
@@ -153,7 +153,7 @@ test.each([
 });
 
 test('clears the beans for a new blend after confirmation', async () => {
-  await openBuilder();
+  await renderBuilder();
   await enterBlend();
 
   await press('Start a new blend');

@@ -1,9 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { press, renderApp, settleApp, typeText } from '../../../test/renderApp';
+import { press, pressTwice, renderApp, settleApp, typeText } from '../../../test/renderApp';
 import { failWrites, readStoredData } from '../../../test/storage';
 
-const path = '/tools/calculator';
+const PATH = '/tools/calculator';
 const GUJI = {
   id: 'guji',
   name: 'Guji',
@@ -17,13 +17,13 @@ const GUJI = {
 const getButton = (name) => screen.getByRole('button', { name });
 
 async function renderSavedRecipes() {
-  await renderApp({ path, data: { recipe: [GUJI] } });
+  await renderApp({ path: PATH, data: { recipe: [GUJI] } });
   await press('Saved recipes');
 }
 
 describe('solving', () => {
   test('acceptance check 2, recipe calculator lock: dose 18 locked and ratio 2 show yield 36', async () => {
-    await renderApp({ path });
+    await renderApp({ path: PATH });
     await typeText('Yield', '50');
     expect(screen.getByRole('radio', { name: 'Lock dose' })).toBeChecked();
 
@@ -33,7 +33,7 @@ describe('solving', () => {
   });
 
   test('acceptance check 3, calculator validation: dose 0 shows an error and disables Save', async () => {
-    await renderApp({ path });
+    await renderApp({ path: PATH });
 
     await typeText('Dose', '0');
 
@@ -42,7 +42,7 @@ describe('solving', () => {
   });
 
   test('writes a solved value with the decimal separator of the device', async () => {
-    await renderApp({ path, services: { locale: { decimalSeparator: ',' } } });
+    await renderApp({ path: PATH, services: { locale: { decimalSeparator: ',' } } });
 
     await typeText('Ratio', '2,1');
 
@@ -50,7 +50,7 @@ describe('solving', () => {
   });
 
   test('solves the dose when the yield is locked', async () => {
-    await renderApp({ path });
+    await renderApp({ path: PATH });
 
     await press('Lock yield', 'radio');
     await typeText('Ratio', '2.5');
@@ -59,7 +59,7 @@ describe('solving', () => {
   });
 
   test('applies a preset to the current dose', async () => {
-    await renderApp({ path });
+    await renderApp({ path: PATH });
     await press('Increase dose');
 
     await press('Lungo 1:3', 'radio');
@@ -68,7 +68,7 @@ describe('solving', () => {
   });
 
   test('says that a V60 yield is the water poured', async () => {
-    await renderApp({ path });
+    await renderApp({ path: PATH });
 
     await press('V60', 'radio');
 
@@ -76,18 +76,18 @@ describe('solving', () => {
   });
 
   test('remembers the values of each method after a restart', async () => {
-    await renderApp({ path });
+    await renderApp({ path: PATH });
     await typeText('Dose', '20');
     await press('V60', 'radio');
 
-    await renderApp({ path });
+    await renderApp({ path: PATH });
     await press('Espresso', 'radio');
 
     expect(screen.getByLabelText('Yield')).toHaveDisplayValue('40');
   });
 
   test('ignores a malformed recipe in a deep link', async () => {
-    await renderApp({ path: `${path}?recipe=abc` });
+    await renderApp({ path: `${PATH}?recipe=abc` });
 
     expect(screen.getByLabelText('Dose')).toHaveDisplayValue('18');
   });
@@ -95,13 +95,11 @@ describe('solving', () => {
 
 describe('saved recipes', () => {
   test('saves one named recipe on a double tap', async () => {
-    await renderApp({ path });
+    await renderApp({ path: PATH });
     await press('Save recipe');
     await typeText('Recipe name', 'House');
 
-    fireEvent.press(getButton('Save'));
-    fireEvent.press(getButton('Save'));
-    await settleApp();
+    await pressTwice('Save');
 
     expect(await readStoredData('recipe')).toMatchObject([
       { name: 'House', method: 'espresso', doseG: 18, yieldG: 36, ratio: 2, locked: 'dose' },
@@ -109,7 +107,7 @@ describe('saved recipes', () => {
   });
 
   test('keeps the name and does not say Saved when the write fails', async () => {
-    await renderApp({ path });
+    await renderApp({ path: PATH });
     await press('Save recipe');
     await typeText('Recipe name', 'House');
     const restoreWrites = failWrites('recipe');
@@ -148,7 +146,7 @@ describe('saved recipes', () => {
   });
 
   test('reopening a recipe keeps the values of the other methods', async () => {
-    await renderApp({ path, data: { recipe: [GUJI] } });
+    await renderApp({ path: PATH, data: { recipe: [GUJI] } });
     await typeText('Dose', '20');
 
     await press('Saved recipes');
@@ -191,7 +189,7 @@ describe('saved recipes', () => {
 
 describe('Brew this', () => {
   test('opens the timer scaled to the recipe', async () => {
-    await renderApp({ path });
+    await renderApp({ path: PATH });
     await press('V60', 'radio');
     await typeText('Dose', '15');
 
@@ -201,7 +199,7 @@ describe('Brew this', () => {
   });
 
   test('is disabled, with the reason, for a V60 below 1:10', async () => {
-    await renderApp({ path });
+    await renderApp({ path: PATH });
     await press('V60', 'radio');
 
     await typeText('Ratio', '9');
@@ -211,7 +209,7 @@ describe('Brew this', () => {
   });
 
   test('leaves a running timer alone unless the user replaces it', async () => {
-    await renderApp({ path });
+    await renderApp({ path: PATH });
     await press('Brew this');
     await press('Start');
     await press('Go back');

@@ -6,11 +6,11 @@ import { press, renderApp } from '../../../test/renderApp';
 import { failNextRead, failWrites, readStoredData } from '../../../test/storage';
 import { getLesson } from '../../curriculum/outline';
 
-const CHECK_PATH = '/learn/coffee-origins/check';
+const PATH = '/learn/coffee-origins/check';
 
 function renderCheck() {
   return renderApp({
-    path: CHECK_PATH,
+    path: PATH,
     data: { lessonProgress: createLessonProgress(6, Date.now()) },
   });
 }
@@ -67,7 +67,7 @@ test('resumes an unfinished check after a restart', async () => {
   const question = await answerQuestion(true);
   await press('Next');
 
-  await renderApp({ path: CHECK_PATH });
+  await renderApp({ path: PATH });
   await press('Back');
 
   expect(
@@ -81,25 +81,25 @@ test('keeps an unfinished check that cannot be read', async () => {
   await press('Next');
   failNextRead('checkDraft');
 
-  await renderApp({ path: CHECK_PATH });
+  await renderApp({ path: PATH });
 
   expect(await readStoredData('checkDraft')).toMatchObject([{ pageIndex: 1 }]);
 });
 
 test('keeps the answers when the result cannot be saved', async () => {
   await renderCheck();
-  const allowWrites = failWrites('checkAttempt');
+  const restoreWrites = failWrites('checkAttempt');
   await takeCheck(9);
   expect(screen.getByText(/couldn't save that/)).toBeOnTheScreen();
 
-  allowWrites();
+  restoreWrites();
   await press('Submit');
 
   expect(await readStoredData('checkAttempt')).toMatchObject([{ score: 90 }]);
 });
 
 test('refuses a link to the check while lessons are unopened', async () => {
-  await renderApp({ path: CHECK_PATH });
+  await renderApp({ path: PATH });
 
   expect(
     screen.getByText('Open 6 more lessons in Coffee Origins to take the check.')
@@ -107,7 +107,7 @@ test('refuses a link to the check while lessons are unopened', async () => {
 });
 
 describe('practice', () => {
-  async function openPractice() {
+  async function renderPractice() {
     await renderCheck();
     await takeCheck(9);
     await press('Close');
@@ -115,7 +115,7 @@ describe('practice', () => {
   }
 
   test('explains an answer at once', async () => {
-    await openPractice();
+    await renderPractice();
 
     const question = await answerQuestion(false);
 
@@ -123,7 +123,7 @@ describe('practice', () => {
   });
 
   test('brings a correctly answered question back the next day', async () => {
-    await openPractice();
+    await renderPractice();
     const question = await answerQuestion(true);
     await press('Finish');
     expect(screen.getByText('All caught up')).toBeOnTheScreen();

@@ -3,9 +3,9 @@ import { screen } from '@testing-library/react-native';
 import { press, renderApp, typeText } from '../../../test/renderApp';
 import { selectOption } from '../../../test/selectOption';
 
-const path = '/tools/converter';
+const PATH = '/tools/converter';
 
-beforeEach(() => renderApp({ path }));
+beforeEach(() => renderApp({ path: PATH }));
 
 test('converts a value with a decimal comma as it is typed', async () => {
   await typeText('Value', '340,2');
@@ -71,7 +71,7 @@ test('restores the category and value after a restart', async () => {
   await press('Volume', 'radio');
   await typeText('Value', '8');
 
-  await renderApp({ path });
+  await renderApp({ path: PATH });
 
   expect(screen.getByText('236.6')).toBeOnTheScreen();
 });

@@ -1,11 +1,12 @@
 import Slider from '@react-native-community/slider';
 import { fireEvent, screen, within } from '@testing-library/react-native';
 
-import { press, renderApp, settleApp, typeText } from '../../../test/renderApp';
+import { createReviewRecord } from '../../../test/createReviewRecord';
+import { press, pressTwice, renderApp, settleApp, typeText } from '../../../test/renderApp';
 import { failNextRead, failWrites, readStoredData } from '../../../test/storage';
 import { createScores, CUPPING_ATTRIBUTES } from '../../domain/cupping/cuppingScore';
 
-const path = '/tools/cupping';
+const PATH = '/tools/cupping';
 
 const SESSION = {
   id: 'session-1',
@@ -16,17 +17,7 @@ const SESSION = {
   createdAt: '2027-01-09T10:00:00.000Z',
 };
 
-const LINKED_REVIEW = {
-  id: 'review-1',
-  cafe: 'Corner Bar',
-  coffee: 'Filter',
-  stars: 5,
-  notes: '',
-  photoPaths: [],
-  cuppingSessionId: 'session-1',
-  createdAt: '2027-01-09T10:00:00.000Z',
-  updatedAt: '2027-01-09T10:00:00.000Z',
-};
+const LINKED_REVIEW = createReviewRecord({ cuppingSessionId: SESSION.id });
 
 async function slideAll(score) {
   for (const { label } of CUPPING_ATTRIBUTES) {
@@ -36,24 +27,24 @@ async function slideAll(score) {
   await settleApp();
 }
 
-async function openHistory(data) {
-  await renderApp({ path, data });
+async function renderHistory(data) {
+  await renderApp({ path: PATH, data });
   await press('Past sessions');
 }
 
 describe('a new session', () => {
   test('acceptance check 9, cupping save: seven 8s total 86 and are listed after a restart', async () => {
-    await renderApp({ path });
+    await renderApp({ path: PATH });
 
     await slideAll(8);
     await press('Save');
-    await openHistory();
+    await renderHistory();
 
     expect(screen.getByRole('button', { name: 'Untitled sample' })).toHaveTextContent(/86 points/);
   });
 
   test('shows a running total of 80.75 for seven scores of 7.25', async () => {
-    await renderApp({ path });
+    await renderApp({ path: PATH });
 
     await slideAll(7.25);
 
@@ -61,7 +52,7 @@ describe('a new session', () => {
   });
 
   test('steps a score by a quarter point', async () => {
-    await renderApp({ path });
+    await renderApp({ path: PATH });
 
     await press('Increase body');
 
@@ -69,7 +60,7 @@ describe('a new session', () => {
   });
 
   test('adjusts a score by a quarter point on a screen reader swipe', async () => {
-    await renderApp({ path });
+    await renderApp({ path: PATH });
 
     const nativeEvent = { actionName: 'decrement' };
     fireEvent(screen.getByLabelText('Body'), 'accessibilityAction', { nativeEvent });
@@ -78,7 +69,7 @@ describe('a new session', () => {
   });
 
   test('clears the form for the next sample after a save', async () => {
-    await renderApp({ path });
+    await renderApp({ path: PATH });
     await typeText('Sample name', 'Huila');
 
     await press('Save');
@@ -88,19 +79,16 @@ describe('a new session', () => {
   });
 
   test('saves once on a double tap', async () => {
-    await renderApp({ path });
-    const button = screen.getByRole('button', { name: 'Save' });
+    await renderApp({ path: PATH });
 
-    fireEvent.press(button);
-    fireEvent.press(button);
-    await settleApp();
+    await pressTwice('Save');
     await press('Saved');
 
     expect(await readStoredData('cuppingSession')).toHaveLength(1);
   });
 
   test('disables Save when the name exceeds 80 characters', async () => {
-    await renderApp({ path });
+    await renderApp({ path: PATH });
 
     await typeText('Sample name', 'a'.repeat(81));
 
@@ -109,7 +97,7 @@ describe('a new session', () => {
   });
 
   test('keeps the inputs for a retry when the write fails', async () => {
-    await renderApp({ path });
+    await renderApp({ path: PATH });
     await typeText('Sample name', 'Huila');
     const restoreWrites = failWrites('cuppingSession');
 
@@ -122,26 +110,26 @@ describe('a new session', () => {
   });
 
   test('restores an unsaved draft after a restart', async () => {
-    await renderApp({ path });
+    await renderApp({ path: PATH });
     await typeText('Notes', 'Jasmine');
 
-    await renderApp({ path });
+    await renderApp({ path: PATH });
 
     expect(screen.getByLabelText('Notes')).toHaveDisplayValue('Jasmine');
   });
 
   test('keeps the stored draft when it cannot be read', async () => {
-    await renderApp({ path });
+    await renderApp({ path: PATH });
     await typeText('Notes', 'Jasmine');
     failNextRead('toolInputs');
 
-    await renderApp({ path });
+    await renderApp({ path: PATH });
 
     expect((await readStoredData('toolInputs')).cupping.notes).toBe('Jasmine');
   });
 
   test('clears the draft when the user confirms leaving', async () => {
-    await renderApp({ path });
+    await renderApp({ path: PATH });
     await typeText('Notes', 'Jasmine');
 
     await press('Go back');
@@ -152,7 +140,7 @@ describe('a new session', () => {
   });
 
   test('goes back after a save when it was opened for a review', async () => {
-    await renderApp({ path: `${path}?isForReview=true` });
+    await renderApp({ path: `${PATH}?isForReview=true` });
     await slideAll(8);
 
     await press('Save');
@@ -164,7 +152,7 @@ describe('a new session', () => {
 
 describe('a saved session', () => {
   test('keeps its id and date when edited', async () => {
-    await openHistory({ cuppingSession: [SESSION] });
+    await renderHistory({ cuppingSession: [SESSION] });
     await press(/^Guji natural/);
 
     await press('Increase overall');
@@ -176,7 +164,7 @@ describe('a saved session', () => {
   });
 
   test('asks before discarding an edit', async () => {
-    await renderApp({ path: `${path}?sessionId=session-1`, data: { cuppingSession: [SESSION] } });
+    await renderApp({ path: `${PATH}?sessionId=session-1`, data: { cuppingSession: [SESSION] } });
     await press('Increase overall');
 
     await press('Go back');
@@ -185,7 +173,7 @@ describe('a saved session', () => {
   });
 
   test('names its linked reviews before deletion', async () => {
-    await openHistory({ cuppingSession: [SESSION], review: [LINKED_REVIEW] });
+    await renderHistory({ cuppingSession: [SESSION], review: [LINKED_REVIEW] });
 
     await press('Delete Guji natural');
 
@@ -193,7 +181,7 @@ describe('a saved session', () => {
   });
 
   test('leaves its linked reviews when deleted', async () => {
-    await openHistory({ cuppingSession: [SESSION], review: [LINKED_REVIEW] });
+    await renderHistory({ cuppingSession: [SESSION], review: [LINKED_REVIEW] });
 
     await press('Delete Guji natural');
     await press('Delete');
@@ -203,7 +191,7 @@ describe('a saved session', () => {
   });
 
   test('shows Not found for an unknown id', async () => {
-    await renderApp({ path: `${path}?sessionId=unknown` });
+    await renderApp({ path: `${PATH}?sessionId=unknown` });
 
     expect(screen.getByText('Not found')).toBeOnTheScreen();
   });

@@ -34,7 +34,7 @@ async function submitForm() {
   await press('Send request');
 }
 
-function openList(overrides) {
+function renderRequestList(overrides) {
   return renderApp({ path: '/exam/requests', data: { examRequest: [{ ...DRAFT, ...overrides }] } });
 }
 
@@ -145,7 +145,7 @@ describe('with no mail app', () => {
   });
 
   test('replaces a draft that is edited', async () => {
-    await openList();
+    await renderRequestList();
     await press('Send request for Leeds');
     await press('Edit');
 
@@ -158,7 +158,7 @@ describe('with no mail app', () => {
 
 describe('list', () => {
   test('retries a draft', async () => {
-    await openList();
+    await renderRequestList();
 
     await press('Send request for Leeds');
 
@@ -166,7 +166,7 @@ describe('list', () => {
   });
 
   test('asks for new dates instead of sending a draft whose window has started', async () => {
-    await openList({ windowFrom: '2027-03-01' });
+    await renderRequestList({ windowFrom: '2027-03-01' });
 
     await press('Send request for Leeds');
 
@@ -175,7 +175,7 @@ describe('list', () => {
   });
 
   test('deletes a draft after confirmation', async () => {
-    await openList();
+    await renderRequestList();
 
     await press('Delete Leeds');
     await press('Delete');

@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { press, renderApp, typeText } from '../../../test/renderApp';
 import { readStoredData } from '../../../test/storage';
 
-const path = '/tools/lab';
+const PATH = '/tools/lab';
 
 const RESULT = {
   id: 'result-1',
@@ -23,12 +23,12 @@ const WATER_TEST = {
   at: '2027-01-09T10:00:00.000Z',
 };
 
-function openLab(data) {
-  return renderApp({ path, billing: 'monthly', data });
+function renderLab(data) {
+  return renderApp({ path: PATH, billing: 'monthly', data });
 }
 
-async function openWater(data) {
-  await openLab(data);
+async function renderWaterTab(data) {
+  await renderLab(data);
   await press('Water', 'radio');
 }
 
@@ -58,7 +58,7 @@ test('acceptance check 12, offline grace: Pro that expired 4 days ago locks the 
 
 describe('extraction', () => {
   test('acceptance check 11, extraction yield: TDS 1.35, 300 g and 20 g show 20.25% in the ideal zone', async () => {
-    await openLab();
+    await renderLab();
 
     await enterBrew('1.35', '300', '20');
 
@@ -68,7 +68,7 @@ describe('extraction', () => {
   });
 
   test('disables Save result while a field is empty', async () => {
-    await openLab();
+    await renderLab();
 
     await enterBrew('1.35', '300', '');
 
@@ -76,7 +76,7 @@ describe('extraction', () => {
   });
 
   test('names the range of an invalid TDS and disables Save result', async () => {
-    await openLab();
+    await renderLab();
 
     await enterBrew('26', '300', '20');
 
@@ -85,7 +85,7 @@ describe('extraction', () => {
   });
 
   test('draws an off-chart brew as an arrow', async () => {
-    await openLab();
+    await renderLab();
 
     await enterBrew('10', '36', '18');
 
@@ -93,7 +93,7 @@ describe('extraction', () => {
   });
 
   test('warns about a yield above 30%', async () => {
-    await openLab();
+    await renderLab();
 
     await enterBrew('1.51', '400', '20');
 
@@ -101,7 +101,7 @@ describe('extraction', () => {
   });
 
   test('stores the brew style with the result', async () => {
-    await openLab();
+    await renderLab();
     await press('Espresso', 'radio');
     await enterBrew('10', '36', '18');
 
@@ -113,7 +113,7 @@ describe('extraction', () => {
   });
 
   test('plots saved results only on the chart of their brew style', async () => {
-    await openLab({ extractionCalc: [RESULT] });
+    await renderLab({ extractionCalc: [RESULT] });
     expect(screen.getByTestId('saved-brew-dots')).toBeOnTheScreen();
 
     await press('Espresso', 'radio');
@@ -122,7 +122,7 @@ describe('extraction', () => {
   });
 
   test('updates a reopened result in place', async () => {
-    await openLab({ extractionCalc: [RESULT] });
+    await renderLab({ extractionCalc: [RESULT] });
     await press('History');
     await press(/^20.25% extraction/);
 
@@ -133,7 +133,7 @@ describe('extraction', () => {
   });
 
   test('enables Save result again after the saved result is deleted', async () => {
-    await openLab();
+    await renderLab();
     await enterBrew('1.35', '300', '20');
     await press('Save result');
     await press('History');
@@ -148,14 +148,14 @@ describe('extraction', () => {
 
 describe('water', () => {
   test('shows blank fields as not tested and disables Save result', async () => {
-    await openWater();
+    await renderWaterTab();
 
     expect(screen.getAllByText('Not tested')).toHaveLength(4);
     expect(screen.getByRole('button', { name: 'Save result' })).toBeDisabled();
   });
 
   test('passes an alkalinity of 38', async () => {
-    await openWater();
+    await renderWaterTab();
 
     await typeText('Alkalinity', '38');
 
@@ -163,7 +163,7 @@ describe('water', () => {
   });
 
   test('gives the direction and the effects of a failure', async () => {
-    await openWater();
+    await renderWaterTab();
 
     await typeText('Hardness', '200');
 
@@ -172,7 +172,7 @@ describe('water', () => {
   });
 
   test('disables Save result while any field is invalid', async () => {
-    await openWater();
+    await renderWaterTab();
     await typeText('Hardness', '100');
 
     await typeText('pH', '15');
@@ -182,7 +182,7 @@ describe('water', () => {
   });
 
   test('stores a blank field as null', async () => {
-    await openWater();
+    await renderWaterTab();
     await typeText('Hardness', '0');
 
     await press('Save result');
@@ -193,7 +193,7 @@ describe('water', () => {
   });
 
   test('reopens a saved test from its history', async () => {
-    await openWater({ waterTest: [WATER_TEST] });
+    await renderWaterTab({ waterTest: [WATER_TEST] });
     await press('History');
 
     await press(/^1 of 2 in range/);
@@ -202,10 +202,10 @@ describe('water', () => {
   });
 
   test('restores the tab and its values after a restart', async () => {
-    await openWater();
+    await renderWaterTab();
     await typeText('pH', '7.2');
 
-    await openLab();
+    await renderLab();
 
     expect(screen.getByLabelText('pH')).toHaveDisplayValue('7.2');
   });

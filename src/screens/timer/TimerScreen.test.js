@@ -1,33 +1,29 @@
 import { screen } from '@testing-library/react-native';
 
-import { advanceTime, press, renderApp, setAppState } from '../../../test/renderApp';
+import { createMockHaptics } from '../../../test/createMockHaptics';
+import { advanceTime, press, renderApp, setAppState, shiftClock } from '../../../test/renderApp';
 import { failWrites } from '../../../test/storage';
 import * as iconModule from '../../components/Icon';
 
-const path = '/tools/timer';
+const PATH = '/tools/timer';
 const MINUTE_MS = 60000;
 
 const getReadout = () => screen.getByRole('timer');
 
-/** Moves the clock without running any tick, as a suspended or killed process experiences it. */
-function moveClock(durationMs) {
-  jest.setSystemTime(Date.now() + durationMs);
-}
-
 async function startBrew(method) {
   const services = {
-    haptics: { playSelection: jest.fn(), playImpact: jest.fn(), playNotification: jest.fn() },
+    haptics: createMockHaptics(),
     keepAwake: { activate: jest.fn(), deactivate: jest.fn() },
   };
-  await renderApp({ path, services });
+  await renderApp({ path: PATH, services });
   await press(method, 'radio');
   await press('Start');
   return services;
 }
 
-async function stayInBackground(durationMs) {
+async function shiftClockInBackground(durationMs) {
   await setAppState('background');
-  moveClock(durationMs);
+  shiftClock(durationMs);
   await setAppState('active');
 }
 
@@ -78,7 +74,7 @@ describe('timer', () => {
   test('returns from the background at 1:50 to Stir and swirl with one cue', async () => {
     const { haptics } = await startBrew('V60');
 
-    await stayInBackground(110000);
+    await shiftClockInBackground(110000);
 
     expect(screen.getByLabelText('Stir and swirl, 0:15, current')).toBeOnTheScreen();
     expect(getReadout()).toHaveTextContent('0:10');
@@ -88,8 +84,8 @@ describe('timer', () => {
   test('keeps time through process death', async () => {
     await startBrew('V60');
 
-    moveClock(110000);
-    await renderApp({ path });
+    shiftClock(110000);
+    await renderApp({ path: PATH });
 
     expect(getReadout()).toHaveTextContent('0:10');
   });
@@ -97,11 +93,11 @@ describe('timer', () => {
   test('keeps its time when the clock is set back and the process then dies', async () => {
     await startBrew('V60');
     await advanceTime(2000);
-    moveClock(-60 * MINUTE_MS);
+    shiftClock(-60 * MINUTE_MS);
     await advanceTime(100);
 
-    moveClock(1000);
-    await renderApp({ path });
+    shiftClock(1000);
+    await renderApp({ path: PATH });
 
     expect(getReadout()).toHaveTextContent('0:42');
   });
@@ -109,8 +105,8 @@ describe('timer', () => {
   test('is idle after a restart more than 30 minutes past its end', async () => {
     await startBrew('V60');
 
-    moveClock(34 * MINUTE_MS);
-    await renderApp({ path });
+    shiftClock(34 * MINUTE_MS);
+    await renderApp({ path: PATH });
 
     expect(screen.getByRole('button', { name: 'Start' })).toBeOnTheScreen();
   });
@@ -118,7 +114,7 @@ describe('timer', () => {
   test.each([
     ['pause', () => press('Pause')],
     ['reset', () => press('Reset')],
-    ['finish', () => stayInBackground(210000)],
+    ['finish', () => shiftClockInBackground(210000)],
   ])('keeps the screen awake until %s', async (_, endRun) => {
     const { keepAwake } = await startBrew('V60');
     expect(keepAwake.activate).toHaveBeenCalledTimes(1);
@@ -157,7 +153,7 @@ describe('running timer bar', () => {
     const { haptics } = await startBrew('V60');
     await press('Go back');
 
-    moveClock(210000);
+    shiftClock(210000);
     await advanceTime(100);
 
     expect(screen.getByText('V60 · Brew complete')).toBeOnTheScreen();
@@ -167,7 +163,7 @@ describe('running timer bar', () => {
   test('dismisses a finished brew', async () => {
     await startBrew('V60');
     await press('Go back');
-    await stayInBackground(210000);
+    await shiftClockInBackground(210000);
 
     await press('Dismiss timer');
 

@@ -109,7 +109,7 @@ test("opens the store's subscription page for a subscriber", async () => {
 });
 
 describe('when Pro lapses in the background', () => {
-  async function lapseWhileOn(path) {
+  async function renderAndExpirePro(path) {
     await renderApp({
       path,
       billing: 'monthly',
@@ -120,7 +120,7 @@ describe('when Pro lapses in the background', () => {
   }
 
   test('locks the modules on return', async () => {
-    await lapseWhileOn('/learn');
+    await renderAndExpirePro('/learn');
 
     expect(screen.getAllByRole('button', { name: /needs Pro/ })).toHaveLength(4);
   });
@@ -146,7 +146,7 @@ describe('when Pro lapses in the background', () => {
   });
 
   test('lets an open lesson be finished', async () => {
-    await lapseWhileOn('/lessons/tulip');
+    await renderAndExpirePro('/lessons/tulip');
 
     await press('Mark done');
 

@@ -45,7 +45,7 @@ function moveCardDown(label) {
   });
 }
 
-async function leaveApp(durationMs) {
+async function advanceTimeInBackground(durationMs) {
   await setAppState('background');
   await advanceTime(durationMs);
   await setAppState('active');
@@ -111,7 +111,7 @@ test('hides the cards while paused', async () => {
 test('resumes with the same time left after 30,000 ms away', async () => {
   await startRound();
   await advanceTime(5000);
-  await leaveApp(30000);
+  await advanceTimeInBackground(30000);
 
   await press('Resume');
 
@@ -121,7 +121,7 @@ test('resumes with the same time left after 30,000 ms away', async () => {
 test('abandons the round and saves nothing after 30,001 ms away', async () => {
   await startRound();
 
-  await leaveApp(30001);
+  await advanceTimeInBackground(30001);
 
   expect(screen.getByText('The queue went home')).toBeOnTheScreen();
   expect(await readStoredData('drillResult')).toBeUndefined();

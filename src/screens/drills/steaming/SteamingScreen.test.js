@@ -1,16 +1,13 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { createMockHaptics } from '../../../../test/createMockHaptics';
 import { advanceTime, press, renderApp, setAppState } from '../../../../test/renderApp';
 import { failWrites, readStoredData } from '../../../../test/storage';
 import { createDrillSamples } from '../../../../dev/samples/drills';
 
 const PATH = '/tools/steaming';
 
-function createHaptics() {
-  return { playImpact: jest.fn(), playNotification: jest.fn(), playSelection: jest.fn() };
-}
-
-function openTrainer(options) {
+function renderTrainer(options) {
   return renderApp({ path: PATH, billing: 'monthly', ...options });
 }
 
@@ -34,13 +31,13 @@ const LATE_RUN_DELAYS_MS = {
 };
 
 test('locks the trainer after the grace period', async () => {
-  await openTrainer({ billing: 'expired' });
+  await renderTrainer({ billing: 'expired' });
 
   expect(screen.getByRole('button', { name: 'Restore purchases' })).toBeOnTheScreen();
 });
 
 test('shows the score, the late marks and one thing to work on', async () => {
-  await openTrainer();
+  await renderTrainer();
 
   await pressMarks(LATE_RUN_DELAYS_MS);
 
@@ -51,7 +48,7 @@ test('shows the score, the late marks and one thing to work on', async () => {
 });
 
 test('saves the score on a retry after a failed write', async () => {
-  await openTrainer();
+  await renderTrainer();
   const restoreWrites = failWrites('drillResult');
   await pressMarks(LATE_RUN_DELAYS_MS);
   restoreWrites();
@@ -62,7 +59,7 @@ test('saves the score on a retry after a failed write', async () => {
 });
 
 test('shows the temperature as the milk heats', async () => {
-  await openTrainer();
+  await renderTrainer();
   await pressMarks(STEAM_ON_DELAYS_MS);
 
   await advanceTime(4000);
@@ -71,7 +68,7 @@ test('shows the temperature as the milk heats', async () => {
 });
 
 test('shows only how the jug feels in By feel mode', async () => {
-  await openTrainer();
+  await renderTrainer();
   await press('By feel', 'radio');
 
   await pressMarks(STEAM_ON_DELAYS_MS);
@@ -80,7 +77,7 @@ test('shows only how the jug feels in By feel mode', async () => {
 });
 
 test('plays two light pulses a second while stretching', async () => {
-  const { haptics } = await openTrainer({ services: { haptics: createHaptics() } });
+  const { haptics } = await renderTrainer({ services: { haptics: createMockHaptics() } });
   await pressMarks(STEAM_ON_DELAYS_MS);
   haptics.playImpact.mockClear();
 
@@ -90,7 +87,7 @@ test('plays two light pulses a second while stretching', async () => {
 });
 
 test('records one mark for a long press', async () => {
-  await openTrainer();
+  await renderTrainer();
   await press('Start');
   await advanceTime(4000);
 
@@ -102,7 +99,7 @@ test('records one mark for a long press', async () => {
 });
 
 test('discards a run that goes to the background', async () => {
-  await openTrainer();
+  await renderTrainer();
   await pressMarks(STEAM_ON_DELAYS_MS);
 
   await setAppState('background');
@@ -114,16 +111,16 @@ test('discards a run that goes to the background', async () => {
 });
 
 test('remembers the drink after a restart', async () => {
-  await openTrainer();
+  await renderTrainer();
   await press('Cappuccino', 'radio');
 
-  await openTrainer();
+  await renderTrainer();
 
   expect(screen.getByRole('radio', { name: 'Cappuccino' })).toBeChecked();
 });
 
 test('reopens a recent score', async () => {
-  await openTrainer({ data: createDrillSamples(Date.now()) });
+  await renderTrainer({ data: createDrillSamples(Date.now()) });
 
   await press(/Cappuccino · Guided/);
 
@@ -131,7 +128,7 @@ test('reopens a recent score', async () => {
 });
 
 test('deletes a score from the history', async () => {
-  await openTrainer({ data: createDrillSamples(Date.now()) });
+  await renderTrainer({ data: createDrillSamples(Date.now()) });
   await press('All scores');
 
   await press('Delete Cappuccino · Guided');

@@ -27,7 +27,7 @@ async function discardChanges() {
 }
 
 /** Makes the next camera launch stay open. Returns a function that takes the photo. */
-function holdCameraOpen() {
+function deferCameraResult() {
   let resolveLaunch;
   picker.launchCameraAsync.mockReturnValueOnce(new Promise((resolve) => (resolveLaunch = resolve)));
   return () => resolveLaunch(picker.createPickerResult([picker.CAMERA_IMAGE]));
@@ -165,7 +165,7 @@ describe('drafts', () => {
 
   test('deletes a photo that arrives after its draft is discarded', async () => {
     await fillNewReview();
-    const takePhoto = holdCameraOpen();
+    const takePhoto = deferCameraResult();
     await press('Take photo');
     await discardChanges();
 
@@ -177,7 +177,7 @@ describe('drafts', () => {
 
   test('restores the draft and its photo after the app is killed behind the camera', async () => {
     await fillNewReview();
-    holdCameraOpen();
+    deferCameraResult();
     await press('Take photo');
     picker.getPendingResultAsync.mockResolvedValue(
       picker.createPickerResult([picker.CAMERA_IMAGE])

@@ -13,7 +13,7 @@ import { photos } from '../../../services/photos';
 
 const SHARE_TEXT = 'Flat white at Corner Bar\n★★★★☆ 4 of 5 stars\n\nSweet and glossy.';
 
-function openReview(path, overrides, data) {
+function renderReview(path, overrides, data) {
   return renderApp({ path, data: { review: [createReviewRecord(overrides)], ...data } });
 }
 
@@ -45,7 +45,7 @@ describe('list', () => {
 
 describe('detail', () => {
   test('shows a placeholder for a missing photo', async () => {
-    await openReview('/reviews/review-1', { photoPaths: ['missing.jpg'] });
+    await renderReview('/reviews/review-1', { photoPaths: ['missing.jpg'] });
 
     failPhotoLoad();
 
@@ -53,14 +53,14 @@ describe('detail', () => {
   });
 
   test('shows no cupping scores when the linked session was deleted', async () => {
-    await openReview('/reviews/review-1', { cuppingSessionId: 'deleted' });
+    await renderReview('/reviews/review-1', { cuppingSessionId: 'deleted' });
 
     expect(screen.getByText('Sweet and glossy.')).toBeOnTheScreen();
     expect(screen.queryByText('Cupping scores')).toBeNull();
   });
 
   test('shows "Not found" for an unknown id', async () => {
-    await openReview('/reviews/unknown');
+    await renderReview('/reviews/unknown');
 
     expect(screen.getByText('Not found')).toBeOnTheScreen();
   });
@@ -73,7 +73,7 @@ describe('deletion', () => {
   }
 
   test('deletes the photos with the review', async () => {
-    await openReview('/reviews/review-1', { photoPaths: await storePhoto() });
+    await renderReview('/reviews/review-1', { photoPaths: await storePhoto() });
 
     await deleteReview();
 
@@ -83,7 +83,7 @@ describe('deletion', () => {
 
   test('deletes the draft of the review and its photos', async () => {
     const draft = { ...createDraft('review-1'), photoPaths: await storePhoto() };
-    await openReview('/reviews/review-1', {}, { reviewDraft: [draft] });
+    await renderReview('/reviews/review-1', {}, { reviewDraft: [draft] });
 
     await deleteReview();
 
@@ -92,7 +92,7 @@ describe('deletion', () => {
   });
 
   test('keeps the photos when the record cannot be deleted', async () => {
-    await openReview('/reviews/review-1', { photoPaths: await storePhoto() });
+    await renderReview('/reviews/review-1', { photoPaths: await storePhoto() });
     failWrites('review');
 
     await deleteReview();
@@ -108,7 +108,7 @@ describe('sharing', () => {
 
   if (Platform.OS === 'ios') {
     test('shares the card and the text together', async () => {
-      await openReview('/reviews/review-1/share');
+      await renderReview('/reviews/review-1/share');
 
       await press('Share card');
 
@@ -116,7 +116,7 @@ describe('sharing', () => {
     });
   } else {
     test('shares the card as a JPEG file', async () => {
-      await openReview('/reviews/review-1/share');
+      await renderReview('/reviews/review-1/share');
 
       await press('Share card');
 
@@ -127,7 +127,7 @@ describe('sharing', () => {
     });
 
     test('offers the text as a second action', async () => {
-      await openReview('/reviews/review-1/share');
+      await renderReview('/reviews/review-1/share');
 
       await press('Share text');
 
@@ -136,7 +136,7 @@ describe('sharing', () => {
   }
 
   test('keeps only the latest card in the cache', async () => {
-    await openReview('/reviews/review-1/share');
+    await renderReview('/reviews/review-1/share');
     await press('Share card');
     await advanceTime(1000);
 
@@ -146,13 +146,13 @@ describe('sharing', () => {
   });
 
   test('disables Share card while a photo is loading', async () => {
-    await openReview('/reviews/review-1/share', { photoPaths: await storePhoto() });
+    await renderReview('/reviews/review-1/share', { photoPaths: await storePhoto() });
 
     expect(screen.getByRole('button', { name: 'Share card' })).toBeDisabled();
   });
 
   test('leaves a missing photo off the card', async () => {
-    await openReview('/reviews/review-1/share', { photoPaths: ['missing.jpg'] });
+    await renderReview('/reviews/review-1/share', { photoPaths: ['missing.jpg'] });
 
     failPhotoLoad();
 
@@ -161,7 +161,7 @@ describe('sharing', () => {
   });
 
   test('reports a failed capture', async () => {
-    await openReview('/reviews/review-1/share');
+    await renderReview('/reviews/review-1/share');
     captureRef.mockRejectedValueOnce(new Error('Failed to capture view snapshot'));
 
     await press('Share card');

@@ -1,14 +1,14 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import { press, renderApp, settleApp, typeText } from '../../../../test/renderApp';
+import { press, pressTwice, renderApp, shiftClock, typeText } from '../../../../test/renderApp';
 import { failWrites, readStoredData } from '../../../../test/storage';
 
-const path = '/tools/timer';
+const PATH = '/tools/timer';
 
 async function pullShot(elapsedMs) {
-  await renderApp({ path });
+  await renderApp({ path: PATH });
   await press('Start');
-  jest.setSystemTime(Date.now() + elapsedMs);
+  shiftClock(elapsedMs);
   await press('Stop');
 }
 
@@ -34,11 +34,8 @@ test('records the stopped time with the confirmed values', async () => {
 test('records one shot on a double tap', async () => {
   await pullShot(27000);
   await press('Sour', 'radio');
-  const saveButton = screen.getByRole('button', { name: 'Save shot' });
 
-  fireEvent.press(saveButton);
-  fireEvent.press(saveButton);
-  await settleApp();
+  await pressTwice('Save shot');
 
   expect(await readStoredData('shotRecord')).toHaveLength(1);
 });
@@ -79,7 +76,7 @@ test('disables Save shot until a taste is picked', async () => {
 test('keeps an unlogged shot through a restart', async () => {
   await pullShot(27000);
 
-  await renderApp({ path });
+  await renderApp({ path: PATH });
   await press('Log this shot');
 
   expect(screen.getByText('27.0 s')).toBeOnTheScreen();
@@ -132,7 +129,7 @@ test('returns to the open timer from the lesson, instead of stacking another', a
 });
 
 test('steps a weight with the decimal separator of the device', async () => {
-  await renderApp({ path, services: { locale: { decimalSeparator: ',' } } });
+  await renderApp({ path: PATH, services: { locale: { decimalSeparator: ',' } } });
   await press('Start');
   jest.setSystemTime(Date.now() + 28000);
   await press('Stop');
