@@ -2,7 +2,7 @@ import { execFileSync } from 'node:child_process';
 
 import fc from 'fast-check';
 
-import { addDays, parseLocalDate, toLocalDate } from './localDate';
+import { addDays, parseLocalDate, toLocalDate, toLocalTimestamp } from './localDate';
 
 /** Evaluates `expression` in a new process, because Jest cannot change its own time zone. */
 function evaluateInTimeZone(timeZone, expression) {
@@ -35,5 +35,11 @@ test('formats a parsed date as the same date', () => {
 
       expect(toLocalDate(parseLocalDate(localDate))).toBe(localDate);
     })
+  );
+});
+
+test('keeps the instant when adding the local offset', () => {
+  expect(Date.parse(toLocalTimestamp('2027-03-01T20:00:00Z'))).toBe(
+    Date.parse('2027-03-01T20:00:00Z')
   );
 });

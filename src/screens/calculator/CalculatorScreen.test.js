@@ -72,7 +72,9 @@ describe('solving', () => {
 
     await press('V60', 'radio');
 
-    expect(screen.getByText(/Yield · water poured/, { includeHiddenElements: true })).toBeTruthy();
+    expect(
+      screen.getByText(/Yield · water poured/, { includeHiddenElements: true })
+    ).toBeOnTheScreen();
   });
 
   test('remembers the values of each method after a restart', async () => {

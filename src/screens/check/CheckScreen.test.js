@@ -122,11 +122,19 @@ describe('practice', () => {
     expect(screen.getByText(question.explanation)).toBeOnTheScreen();
   });
 
+  test('has nothing more due on the day of a correct answer', async () => {
+    await renderPractice();
+
+    await answerQuestion(true);
+    await press('Finish');
+
+    expect(screen.getByText('All caught up')).toBeOnTheScreen();
+  });
+
   test('brings a correctly answered question back the next day', async () => {
     await renderPractice();
     const question = await answerQuestion(true);
     await press('Finish');
-    expect(screen.getByText('All caught up')).toBeOnTheScreen();
 
     jest.setSystemTime(new Date(2027, 2, 3, 7));
     await renderApp({ path: '/practice' });

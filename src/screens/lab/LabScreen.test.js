@@ -112,9 +112,14 @@ describe('extraction', () => {
     ]);
   });
 
-  test('plots saved results only on the chart of their brew style', async () => {
+  test('plots saved results on the chart of their brew style', async () => {
     await renderLab({ extractionCalc: [RESULT] });
+
     expect(screen.getByTestId('saved-brew-dots')).toBeOnTheScreen();
+  });
+
+  test('leaves saved results off the chart of another brew style', async () => {
+    await renderLab({ extractionCalc: [RESULT] });
 
     await press('Espresso', 'radio');
 

@@ -61,6 +61,7 @@ test.each([
   await press('Subscribe yearly');
 
   expect(screen.getByText(message)).toBeOnTheScreen();
+  expect(queryUpgrade()).toBeOnTheScreen();
 });
 
 test('offers Retry and no price when the store is unreachable', async () => {
@@ -70,9 +71,14 @@ test('offers Retry and no price when the store is unreachable', async () => {
   expect(screen.queryByText(/\$/)).toBeNull();
 });
 
+test('shows a loading state while a slow store is queried', async () => {
+  await renderApp({ path: '/upgrade', billing: 'slow' });
+
+  expect(screen.getByText(/Getting prices/)).toBeOnTheScreen();
+});
+
 test('shows prices once a slow store answers', async () => {
   await renderApp({ path: '/upgrade', billing: 'slow' });
-  expect(screen.getByText(/Getting prices/)).toBeOnTheScreen();
 
   await advanceTime(3000);
 
@@ -97,6 +103,7 @@ test('unlocks after a restore', async () => {
   await press('Restore purchases');
 
   expect(queryUpgrade()).toBeNull();
+  expect(screen.getByRole('heading', { name: 'Latte Art Mastery' })).toBeOnTheScreen();
 });
 
 test("opens the store's subscription page for a subscriber", async () => {

@@ -129,10 +129,8 @@ test('keeps the existing data when a restore fails partway', async () => {
   await pressAndWait('Replace my data');
 
   expect(screen.getByText(/your data is as it was/)).toBeOnTheScreen();
-  expect([await readStoredData('review'), photos.listPhotos()]).toEqual([
-    [OLD_REVIEW],
-    ['old.jpg'],
-  ]);
+  expect(await readStoredData('review')).toEqual([OLD_REVIEW]);
+  expect(photos.listPhotos()).toEqual(['old.jpg']);
 });
 
 test.each([
@@ -174,5 +172,6 @@ test.each([
   await pickFile(getBytes());
 
   expect(screen.getByText(message)).toBeOnTheScreen();
-  expect([await readAllKeys(), photos.listPhotos()]).toEqual([keysBefore, ['old.jpg']]);
+  expect(await readAllKeys()).toEqual(keysBefore);
+  expect(photos.listPhotos()).toEqual(['old.jpg']);
 });

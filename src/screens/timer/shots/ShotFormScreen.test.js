@@ -82,9 +82,14 @@ test('keeps an unlogged shot through a restart', async () => {
   expect(screen.getByText('27.0 s')).toBeOnTheScreen();
 });
 
-test('suggests one change and opens its lesson', async () => {
+test('suggests one change', async () => {
   await logShot(20000, 'Sour');
+
   expect(screen.getByText('Grind finer')).toBeOnTheScreen();
+});
+
+test('opens the lesson of the suggestion', async () => {
+  await logShot(20000, 'Sour');
 
   await press(/The lesson that explains why/);
 
