@@ -1,5 +1,6 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { useContext, useState } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import { useContext, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -41,6 +42,9 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const tabBarHeight = useContext(BottomTabBarHeightContext);
   const [footerHeight, setFooterHeight] = useState(0);
+  const defaultScrollRef = useRef(null);
+  const scrollViewRef = scrollRef ?? defaultScrollRef;
+  useScrollToTop(scrollViewRef);
   const bottomInset = tabBarHeight === undefined ? insets.bottom : 0;
 
   return (
@@ -50,7 +54,7 @@ export function Screen({
       ) : null}
       {isScrollable ? (
         <KeyboardAwareScrollView
-          ref={scrollRef}
+          ref={scrollViewRef}
           bottomOffset={footerHeight + SPACING.xxxl + SPACING.lg}
           keyboardShouldPersistTaps="handled"
           keyboardDismissMode="on-drag"

@@ -1,4 +1,5 @@
-import { useMemo } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import { useMemo, useRef } from 'react';
 
 import { EmptyState } from '../../../components/EmptyState';
 import { IconButton } from '../../../components/IconButton';
@@ -20,11 +21,14 @@ const renderRow = ({ item }) => <ReviewRow {...item} />;
 export function ReviewsScreen({ navigation }) {
   const reviews = useModelData(reviewModel);
   const rows = useMemo(() => createListRows(reviews), [reviews]);
+  const listRef = useRef(null);
+  useScrollToTop(listRef);
   const openEditor = () => navigation.navigate('NewReview');
 
   return (
     <Screen isScrollable={false}>
       <PageList
+        ref={listRef}
         data={rows}
         keyExtractor={getRowKey}
         renderItem={renderRow}
