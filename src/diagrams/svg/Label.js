@@ -4,7 +4,12 @@ import { FONTS } from '../../constants/theme';
 import { useTheme } from '../../context/theme';
 
 /** On a 320-point screen a canvas unit is 0.85 points, so 13 units is the smallest legible size. */
-const LABEL_SIZE = 13;
+export const LABEL_SIZE = 13;
+const CHARACTER_WIDTH = 7.3;
+
+export function estimateLabelWidth(text) {
+  return text.length * CHARACTER_WIDTH;
+}
 
 /** Text whose vertical center is `y`. `color` is a theme token or any color. */
 export function Label({

@@ -1,9 +1,8 @@
 import { G, Rect } from 'react-native-svg';
 
 import { useTheme } from '../../context/theme';
-import { Label } from './Label';
+import { estimateLabelWidth, Label } from './Label';
 
-const CHARACTER_WIDTH = 7.3;
 const PADDING = 20;
 
 /** A pill-shaped label centered on (`x`, `y`). `width` defaults to an estimate from `label`. */
@@ -13,7 +12,7 @@ export function Tag({
   label,
   isSelected = false,
   height = 26,
-  width = label.length * CHARACTER_WIDTH + PADDING,
+  width = estimateLabelWidth(label) + PADDING,
 }) {
   const { colors } = useTheme();
   return (

@@ -7,6 +7,7 @@ import { DragPoint } from '../../controls/DragPoint';
 import { Diagram } from '../../Diagram';
 import { mapRange } from '../../svg/interpolation';
 import { Label } from '../../svg/Label';
+import { RegionLabel } from '../../svg/RegionLabel';
 import { ALKALINITY, describeWater, HARDNESS } from './waterCaptions';
 import { AcidityGlass, WornBoiler } from './WaterEffects';
 
@@ -16,8 +17,18 @@ const Y_STOPS = [REGION.top, REGION.bottom];
 const HARDNESS_STOPS = [HARDNESS.chartRange.min, HARDNESS.chartRange.max];
 const ALKALINITY_STOPS = [ALKALINITY.chartRange.min, ALKALINITY.chartRange.max];
 
+const WATER_TYPES = [
+  { label: 'Softened', x: REGION.left + 36, y: REGION.top + 14 },
+  { label: 'Hard tap', x: REGION.right - 36, y: REGION.top + 14 },
+  { label: 'Distilled', x: REGION.left + 34, y: REGION.bottom - 13 },
+];
+
 const getHardnessX = (ppm) => mapRange(ppm, HARDNESS_STOPS, X_STOPS);
 const getAlkalinityY = (ppm) => mapRange(ppm, ALKALINITY_STOPS, [REGION.bottom, REGION.top]);
+
+function getWaterPoint({ hardnessPpm, alkalinityPpm }) {
+  return { x: getHardnessX(hardnessPpm), y: getAlkalinityY(alkalinityPpm) };
+}
 
 function getWaterAt({ x, y }) {
   return {
@@ -66,15 +77,9 @@ function WaterChart({ water }) {
         fillOpacity={0.22}
         stroke={colors.success}
       />
-      <Label x={REGION.left + 8} y={REGION.top + 14} anchor="start">
-        Softened
-      </Label>
-      <Label x={REGION.right - 8} y={REGION.top + 14} anchor="end">
-        Hard tap
-      </Label>
-      <Label x={REGION.left + 8} y={REGION.bottom - 13} anchor="start">
-        Distilled
-      </Label>
+      {WATER_TYPES.map((waterType) => (
+        <RegionLabel key={waterType.label} {...waterType} handle={getWaterPoint(water)} />
+      ))}
       <Label x={REGION.left - 5} y={top} anchor="end">
         {ALKALINITY.passRange.max}
       </Label>
@@ -101,7 +106,7 @@ function WaterChart({ water }) {
 }
 
 export default function WaterChemistryDiagram() {
-  const [water, setWater] = useState({ hardnessPpm: 240, alkalinityPpm: 110 });
+  const [water, setWater] = useState({ hardnessPpm: 240, alkalinityPpm: 100 });
   const description = describeWater(water);
 
   return (
@@ -117,8 +122,7 @@ export default function WaterChemistryDiagram() {
           <DragPoint
             label="Water"
             valueText={`Hardness ${water.hardnessPpm} ppm, alkalinity ${water.alkalinityPpm} ppm`}
-            x={getHardnessX(water.hardnessPpm)}
-            y={getAlkalinityY(water.alkalinityPpm)}
+            {...getWaterPoint(water)}
             region={REGION}
             onMove={(point) => setWater(getWaterAt(point))}
           />

@@ -6,11 +6,17 @@ import { useTheme } from '../../../context/theme';
 import { Canvas } from '../../Canvas';
 import { TapTargets } from '../../controls/TapTargets';
 import { Diagram } from '../../Diagram';
+import { mixColors } from '../../svg/interpolation';
 import { Shaded } from '../../svg/Shaded';
 import { Tag } from '../../svg/Tag';
 
-const CENTER = { x: 94, y: 146 };
-const TAG = { x: 250, firstY: 24, width: 96, height: 32, pitch: 42 };
+const CENTER = { x: 94, y: 172 };
+const TAG = { x: 250, firstY: 26, width: 96, height: 36, pitch: 52 };
+const UNSELECTED_FADE_FRACTION = 0.62;
+const INTRODUCTION = {
+  title: 'A coffee cherry',
+  text: 'Two seeds lie inside five layers, which come off between the farm and the roaster. Tap one to pick it out.',
+};
 
 // From the outside in. A layer with `isPaired` wraps each of the two seeds separately.
 const LAYERS = [
@@ -59,7 +65,7 @@ const LAYERS = [
     ry: 60,
     inset: 7,
     isPaired: true,
-    colors: ['#ffffff', '#d9ddd2'],
+    colors: ['#f4f6f6', '#b4bec2'],
     marker: [44, 32],
     text: 'A film as thin as tissue. It flakes off in the roaster as chaff.',
   },
@@ -92,7 +98,16 @@ function getLayerPath({ rx, ry, inset, isPaired }) {
   return `M${inset} ${-ry}a${rx} ${ry} 0 0 1 0 ${2 * ry}zM${-inset} ${ry}a${rx} ${ry} 0 0 1 0 ${-2 * ry}z`;
 }
 
+/** With a `selectedLayer`, the others fade and both of its edges are outlined. */
 function Cherry({ selectedLayer }) {
+  const { colors } = useTheme();
+  const selectedIndex = LAYERS.indexOf(selectedLayer);
+  const outlinedLayers = selectedLayer ? LAYERS.slice(selectedIndex, selectedIndex + 2) : [];
+  const getLayerColors = (layer) =>
+    !selectedLayer || layer === selectedLayer
+      ? layer.colors
+      : layer.colors.map((color) => mixColors(color, colors.surface, UNSELECTED_FADE_FRACTION));
+
   return (
     <G transform={`translate(${CENTER.x} ${CENTER.y})`}>
       <Ellipse cy={102} rx={66} ry={7} fill={MATERIALS.shadow} />
@@ -117,10 +132,10 @@ function Cherry({ selectedLayer }) {
         <Shaded
           key={layer.id}
           d={getLayerPath(layer)}
-          colors={layer.colors}
+          colors={getLayerColors(layer)}
           direction="diagonal"
-          stroke={layer === selectedLayer ? MATERIALS.ink : MATERIALS.shadow}
-          strokeWidth={layer === selectedLayer ? 2.5 : 0.8}
+          stroke={outlinedLayers.includes(layer) ? colors.text : MATERIALS.shadow}
+          strokeWidth={outlinedLayers.includes(layer) ? 1.6 : 0.8}
           strokeLinejoin="round"
         />
       ))}
@@ -128,6 +143,7 @@ function Cherry({ selectedLayer }) {
         d="M11 2c16 2 26-6 24-18-2-9-13-10-16-3M-11 2c-16 2-26-6-24-18 2-9 13-10 16-3"
         fill="none"
         stroke="#72854f"
+        strokeOpacity={0.7}
         strokeWidth={2.2}
         strokeLinecap="round"
       />
@@ -177,13 +193,13 @@ function Callout({ layer, y, isSelected }) {
 }
 
 export default function CoffeePlantDiagram() {
-  const [layerId, setLayerId] = useState('mucilage');
+  const [layerId, setLayerId] = useState(null);
   const selectedLayer = LAYERS.find((layer) => layer.id === layerId);
 
   return (
-    <Diagram hint="Tap a layer" caption={selectedLayer}>
+    <Diagram hint="Tap a layer" caption={selectedLayer ?? INTRODUCTION}>
       <Canvas
-        height={260}
+        height={312}
         description="A coffee cherry cut in half, with two seeds inside five layers"
         overlay={<TapTargets targets={TARGETS} selectedId={layerId} onSelect={setLayerId} />}
       >

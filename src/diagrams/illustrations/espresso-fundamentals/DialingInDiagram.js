@@ -72,7 +72,7 @@ export default function DialingInDiagram() {
           />
         }
       >
-        <TasteMap isChanneling={isChanneling} />
+        <TasteMap handle={point} isChanneling={isChanneling} />
         <Circle
           cx={point.x}
           cy={point.y}

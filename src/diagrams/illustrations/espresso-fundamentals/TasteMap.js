@@ -7,6 +7,7 @@ import { Chocolate, HoneyJar, Lemon } from '../../parts/Foods';
 import { Clip } from '../../svg/Clip';
 import { Label } from '../../svg/Label';
 import { createLinePath, createRoundedRectPath } from '../../svg/paths';
+import { RegionLabel } from '../../svg/RegionLabel';
 import { Shaded } from '../../svg/Shaded';
 import { getBalancedSeconds, SECONDS_RANGE, YIELD_RANGE_G } from './tasteModel';
 
@@ -33,35 +34,40 @@ function getBandEdge(boundIndex) {
 }
 
 const BAND_PATH = `${createLinePath([...getBandEdge(0), ...getBandEdge(1).reverse()])}z`;
+const BAND_ENDS = {
+  top: { labelPoint: { x: 134, y: 60 }, jarPoint: { x: 103, y: 18 } },
+  bottom: { labelPoint: { x: 200, y: 152 }, jarPoint: { x: 231, y: 193 } },
+};
 const BITTER_PATH = `${createLinePath([...getBandEdge(1), [320, 0], [320, 211]])}z`;
 
-function Landmark({ Food, x, y, label }) {
+function Landmark({ Food, x, y, label, handle }) {
   return (
     <G>
       <Food x={x} y={y} size={40} />
-      <Label x={x} y={y + 31} color={MATERIALS.ink} isStrong>
-        {label}
-      </Label>
+      <RegionLabel x={x} y={y + 31} label={label} handle={handle} color={MATERIALS.ink} isStrong />
     </G>
   );
 }
 
-function BalancedBand() {
+/** Its label and jar are at the end of the band that is farther from `handle`. */
+function BalancedBand({ handle }) {
+  const isHandleHigh = handle.y < (MAP_REGION.top + MAP_REGION.bottom) / 2;
+  const { labelPoint, jarPoint } = isHandleHigh ? BAND_ENDS.bottom : BAND_ENDS.top;
   return (
     <G>
       <Shaded d={BITTER_PATH} colors={['#c2946c', '#e2c4a4']} />
       <Path d={BAND_PATH} fill="#bcd9ae" stroke={MATERIALS.milk} strokeWidth={2} />
-      <G transform="translate(117 40) rotate(54)">
+      <G transform={`translate(${labelPoint.x} ${labelPoint.y}) rotate(54)`}>
         <Label x={0} y={0} color={MATERIALS.ink} isStrong>
           Balanced
         </Label>
       </G>
-      <HoneyJar x={225} y={184} size={34} />
+      <HoneyJar {...jarPoint} size={27} />
     </G>
   );
 }
 
-function Axes() {
+const Axes = memo(function Axes() {
   return (
     <G>
       {[30, 36, 42].map((yieldG) => (
@@ -94,19 +100,19 @@ function Axes() {
       </Label>
     </G>
   );
-}
+});
 
 /** Shot time across and yield up. Channeling removes the balanced band. */
-export const TasteMap = memo(function TasteMap({ isChanneling }) {
+export function TasteMap({ handle, isChanneling }) {
   return (
     <G>
       <Clip d={FRAME_PATH}>
         <Shaded d={FRAME_PATH} colors={['#f3df7d', '#f6e7ac', '#c99e78']} direction="right" />
-        {isChanneling ? null : <BalancedBand />}
+        {isChanneling ? null : <BalancedBand handle={handle} />}
       </Clip>
       <Axes />
-      <Landmark Food={Lemon} x={70} y={160} label="Sour" />
-      <Landmark Food={Chocolate} x={262} y={36} label="Bitter" />
+      <Landmark Food={Lemon} x={70} y={160} label="Sour" handle={handle} />
+      <Landmark Food={Chocolate} x={262} y={36} label="Bitter" handle={handle} />
     </G>
   );
-});
+}

@@ -3,7 +3,8 @@ import { MATERIALS } from '../../../constants/materials';
 const INGREDIENTS = {
   espresso: { label: 'Espresso', colors: [MATERIALS.coffee, MATERIALS.espresso] },
   crema: { label: 'Crema', colors: [MATERIALS.crema, MATERIALS.cremaDark] },
-  water: { label: 'Hot water', colors: [MATERIALS.water, '#8dbdd2'] },
+  // The water is drawn as it looks in the cup, tinted by the espresso.
+  water: { label: 'Hot water', colors: ['#a9692f', '#c48c4c', '#a9692f'] },
   milk: { label: 'Steamed milk', colors: ['#ecd2a8', '#d9b07a'] },
   coldMilk: { label: 'Cold milk, ice', colors: [MATERIALS.milkShade, '#e2c9a4'] },
   foam: { label: 'Foam', colors: [MATERIALS.foam, MATERIALS.milk, MATERIALS.foam] },

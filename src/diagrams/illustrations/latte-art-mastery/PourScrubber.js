@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { G } from 'react-native-svg';
 
 import { getStageFrame } from '../../../domain/latteArt/pourTimeline';
 import { Canvas } from '../../Canvas';
@@ -9,7 +10,8 @@ import { FoamPattern } from '../../parts/FoamPattern';
 import { Tag } from '../../svg/Tag';
 import { PouringJug } from './PouringJug';
 
-const CENTER = { x: 146, y: 142 };
+// Leaves room above the cup for a raised jug at the far rim.
+const CUP_TRANSFORM = 'translate(148 174) scale(0.9)';
 const RAISED_MOVE_TYPES = ['mix', 'cut'];
 
 /** Scrubs through `stages` (from `createPourStages`). `header` is a control above the drawing. */
@@ -18,6 +20,7 @@ export function PourScrubber({ patternName, stages, header }) {
   const stage = getStage(stages, progress);
   const { layers, line, stream, move } = getStageFrame(stage, progress);
   const isRaised = RAISED_MOVE_TYPES.includes(move.type);
+  const jugLabel = isRaised ? 'Jug high' : 'Jug low';
 
   return (
     <Diagram
@@ -26,20 +29,26 @@ export function PourScrubber({ patternName, stages, header }) {
       note="An illustrative pour, as the guest sees it."
     >
       {header}
-      <Canvas height={286} description={`A ${patternName} in a cup, from above. ${stage.title}`}>
-        <CupTop transform={`translate(${CENTER.x} ${CENTER.y})`}>
-          <FoamPattern layers={layers} line={line} isLastLayerJoined={move.phase === 'head'} />
-        </CupTop>
-        {stream ? (
-          <>
+      <Canvas height={302} description={`A ${patternName} in a cup, from above. ${stage.title}`}>
+        <G transform={CUP_TRANSFORM}>
+          <CupTop>
+            <FoamPattern layers={layers} line={line} isLastLayerJoined={move.phase === 'head'} />
+          </CupTop>
+          {stream ? (
             <PouringJug
-              x={CENTER.x + stream.x * CUP_SURFACE_RADIUS}
-              y={CENTER.y + stream.y * CUP_SURFACE_RADIUS}
+              x={stream.x * CUP_SURFACE_RADIUS}
+              y={stream.y * CUP_SURFACE_RADIUS}
               isRaised={isRaised}
             />
-            <Tag x={262} y={14} width={74} label={isRaised ? 'Jug high' : 'Jug low'} isSelected />
-          </>
-        ) : null}
+          ) : null}
+        </G>
+        <Tag
+          x={256}
+          y={26}
+          width={84}
+          label={stream ? jugLabel : 'Jug away'}
+          isSelected={Boolean(stream)}
+        />
       </Canvas>
       <SequenceScrubber label="Pour" stages={stages} progress={progress} onChange={setProgress} />
     </Diagram>

@@ -5,10 +5,10 @@ import { Shaded } from '../../svg/Shaded';
 
 const { milk, milkShade, shadow, steel, steelDark, steelLight } = MATERIALS;
 const BODY_PATH =
-  'M-32-112-31-62C-31-36-12-30-4-8Q0-3 4-8C12-30 31-36 31-62L32-112a32 16 0 0 0-64 0z';
+  'M-32-86-31-62C-31-36-12-30-4-8Q0-3 4-8C12-30 31-36 31-62L32-86a32 16 0 0 0-64 0z';
 const RIM_PATH = 'M0-6C-8-28-31-34-31-60a31 22 0 0 1 62 0C31-34 8-28 0-6z';
 const MILK_PATH = 'M0-7C-6-28-22-33-25-49Q0-60 25-49C22-33 6-28 0-7z';
-const RAISED_OFFSET = 20;
+const RAISED_OFFSET = 16;
 
 /**
  * A tipped jug from above, whose stream lands on (`x`, `y`). A raised jug has a longer, thinner
@@ -17,7 +17,7 @@ const RAISED_OFFSET = 20;
 export function PouringJug({ x, y, isRaised }) {
   const offset = isRaised ? RAISED_OFFSET : 0;
   return (
-    <G transform={`translate(${x} ${y})`}>
+    <G transform={`translate(${x} ${y}) scale(0.85)`}>
       <G transform={`translate(0 ${-offset})`} opacity={isRaised ? 0.38 : 1}>
         <Path
           d={BODY_PATH}
@@ -30,7 +30,7 @@ export function PouringJug({ x, y, isRaised }) {
           direction="right"
           stroke={steelDark}
         />
-        <Path d="M0-88V-116" stroke={steelDark} strokeWidth={9} strokeLinecap="round" />
+        <Path d="M0-86V-99" stroke={steelDark} strokeWidth={9} strokeLinecap="round" />
         <Path
           d={RIM_PATH}
           fill={steelDark}

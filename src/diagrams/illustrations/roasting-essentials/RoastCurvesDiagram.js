@@ -25,6 +25,8 @@ import { createProbePath, createRoastChart, createTimePath, formatMinutes } from
 const CHART = createRoastChart({ top: 8, bottom: 190, right: 292, maxMin: 16.5 });
 const INITIAL_HEAT_PERCENT = 60;
 const RATE_OF_RISE_UNITS_PER_C = 2;
+/** The latest time at which the rate of rise label starts and still fits the chart. */
+const MAX_RATE_LABEL_MIN = 11;
 
 // `start` is the burner's percentage.
 const HEAT_ZONES = [
@@ -57,16 +59,15 @@ function getAirTemperatureC(heatPercent) {
 function createRoast(heatPercent) {
   const airTemperatureC = getAirTemperatureC(heatPercent);
   const events = getRoastEvents(airTemperatureC);
+  const getRateY = (elapsedMin) =>
+    CHART.bottom -
+    Math.max(getRateOfRise(elapsedMin, airTemperatureC), 0) * RATE_OF_RISE_UNITS_PER_C;
+  const rateLabelMin = Math.min(events.dropMin, MAX_RATE_LABEL_MIN);
   return {
     ...events,
     probePath: createProbePath(CHART, events.dropMin, airTemperatureC),
-    ratePath: createTimePath(
-      CHART,
-      [events.turningPointMin + 0.1, events.dropMin],
-      (elapsedMin) =>
-        CHART.bottom -
-        Math.max(getRateOfRise(elapsedMin, airTemperatureC), 0) * RATE_OF_RISE_UNITS_PER_C
-    ),
+    ratePath: createTimePath(CHART, [events.turningPointMin + 0.1, events.dropMin], getRateY),
+    rateLabelPoint: { x: CHART.getX(rateLabelMin) + 4, y: getRateY(rateLabelMin) - 12 },
     getPoint: (elapsedMin) => ({
       x: CHART.getX(elapsedMin),
       y: CHART.getY(getProbeTemperatureC(elapsedMin, airTemperatureC)),
@@ -144,7 +145,7 @@ function Curve({ roast }) {
       </Label>
       <Path d={`M${turningPoint.x} ${turningPoint.y}V99`} stroke={colors.text} />
       <Path d={`M${firstCrack.x} ${firstCrack.y}V${CHART.top}`} stroke={colors.text} />
-      <Label x={CHART.left + 50} y={CHART.bottom - 10} anchor="start" color="danger" isStrong>
+      <Label {...roast.rateLabelPoint} anchor="start" color="danger" isStrong>
         Rate of rise
       </Label>
     </G>

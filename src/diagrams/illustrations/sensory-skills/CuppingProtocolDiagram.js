@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { Canvas } from '../../Canvas';
 import { getStage, SequenceScrubber } from '../../controls/SequenceScrubber';
 import { Diagram } from '../../Diagram';
-import { CuppingScene } from './CuppingScene';
+import { CUPPING_SCENE_HEIGHT, CuppingScene } from './CuppingScene';
 import { CUPPING_STAGES } from './cuppingStages';
 
 export default function CuppingProtocolDiagram() {
@@ -12,7 +12,10 @@ export default function CuppingProtocolDiagram() {
 
   return (
     <Diagram hint="Drag through the minutes" caption={stage} note="Temperatures are illustrative.">
-      <Canvas height={226} description={`A glass cupping bowl from the side: ${stage.title}`}>
+      <Canvas
+        height={CUPPING_SCENE_HEIGHT}
+        description={`A glass cupping bowl between a tray of beans and a rinse glass: ${stage.title}`}
+      >
         <CuppingScene progress={progress} stageId={stage.id} />
       </Canvas>
       <SequenceScrubber

@@ -2,16 +2,19 @@ import { G, Path, Rect } from 'react-native-svg';
 
 import { MATERIALS } from '../../../constants/materials';
 import { formatClock } from '../../../domain/time/formatClock';
+import { CounterBackdrop } from '../../parts/CounterBackdrop';
 import { Cup, getCupLevelY } from '../../parts/Cup';
-import { GooseneckKettle } from '../../parts/GooseneckKettle';
 import { GroundsLayer } from '../../parts/GroundsLayer';
+import { Vapor } from '../../parts/Vapor';
 import { mapColor, mapRange } from '../../svg/interpolation';
 import { Label } from '../../svg/Label';
 import { createCirclesPath, createScatter } from '../../svg/paths';
+import { KettleStation, RinseGlass, SampleTray } from './CuppingEquipment';
 import { CuppingSpoon } from './CuppingSpoon';
 import { STARTS } from './cuppingStages';
 
-const BOWL = { x: 150, y: 218, width: 176, height: 108 };
+export const CUPPING_SCENE_HEIGHT = 250;
+const BOWL = { x: 152, y: 230, width: 160, height: 104 };
 const FULL_LEVEL = 0.92;
 const SURFACE_Y = getCupLevelY(BOWL, FULL_LEVEL);
 // Coordinates inside the bowl are relative to the center of its base.
@@ -67,24 +70,8 @@ function Bowl({ progress }) {
   );
 }
 
-function Aroma({ y, opacity }) {
-  const d = [-30, 0, 30]
-    .map((offsetX) => `M${BOWL.x + offsetX} ${y}c-12-14 12-22 0-36s6-16 2-24`)
-    .join('');
-  return (
-    <Path
-      d={d}
-      fill="none"
-      stroke={MATERIALS.crema}
-      strokeWidth={3}
-      strokeLinecap="round"
-      opacity={opacity}
-    />
-  );
-}
-
 function Skim({ progress }) {
-  const gap = mapRange(progress, [STARTS.skim, SKIM_END], [58, 19]);
+  const gap = mapRange(progress, [STARTS.skim, SKIM_END], [52, 19]);
   const y = mapRange(progress, [SKIM_END, STARTS.slurp], [SURFACE_Y - 6, SURFACE_Y - 34]);
   const contentColor = progress > STARTS.skim + 0.03 ? MATERIALS.cremaLight : null;
   return [-1, 1].map((side) => (
@@ -110,7 +97,7 @@ function Spoons({ progress, stageId }) {
   const y = mapRange(
     progress,
     [STARTS.slurp, STARTS.cool - 0.03, STARTS.cool + 0.02, 1],
-    [SURFACE_Y - 8, 66, SURFACE_Y - 8, 66]
+    [SURFACE_Y - 8, 92, SURFACE_Y - 8, 92]
   );
   return (
     <CuppingSpoon
@@ -120,15 +107,25 @@ function Spoons({ progress, stageId }) {
   );
 }
 
-function Readings({ progress }) {
+function WallTimer({ progress }) {
   const seconds = Math.round(mapRange(progress, TIMELINE, ELAPSED_SECONDS));
   const temperatureC = Math.round(mapRange(progress, TIMELINE, TEMPERATURES_C));
   return (
     <G>
-      <Label x={296} y={16} anchor="end" size={24} color="text" isStrong>
+      <Rect
+        x={214}
+        y={10}
+        width={76}
+        height={52}
+        rx={9}
+        fill={MATERIALS.ink}
+        stroke={MATERIALS.steel}
+        strokeWidth={2.5}
+      />
+      <Label x={252} y={28} size={20} color={MATERIALS.milk} isStrong>
         {formatClock(seconds)}
       </Label>
-      <Label x={296} y={40} anchor="end" size={15}>
+      <Label x={252} y={48} color={MATERIALS.cremaLight}>
         {progress < STARTS.pour ? 'Dry' : `${temperatureC} °C`}
       </Label>
     </G>
@@ -141,22 +138,27 @@ export function CuppingScene({ progress, stageId }) {
     [STARTS.steep, STARTS.break, STARTS.break + 0.04, STARTS.skim],
     [0.2, 0.35, 1, 0]
   );
-  const isPouring = stageId === 'pour';
+  const isDry = stageId === 'dry';
+  const aromaOrigins = [-28, 0, 28].map((offsetX) => ({
+    x: BOWL.x + offsetX,
+    y: isDry ? 186 : 118,
+  }));
   return (
-    <G>
-      {isPouring ? (
-        <G>
-          <Path d="M138 56q10 8 11 40v104" fill="none" stroke={MATERIALS.water} strokeWidth={4} />
-          <G transform="translate(138 56) scale(0.88)">
-            <GooseneckKettle x={0} y={0} tiltDegrees={20} />
-          </G>
-        </G>
-      ) : (
-        <Aroma y={stageId === 'dry' ? 172 : 102} opacity={stageId === 'dry' ? 0.8 : aromaOpacity} />
+    <CounterBackdrop height={CUPPING_SCENE_HEIGHT} counterY={BOWL.y - 4}>
+      <WallTimer progress={progress} />
+      <KettleStation isPouring={stageId === 'pour'} streamEndY={BOWL.y - 20} />
+      <SampleTray x={42} y={BOWL.y} />
+      <RinseGlass x={267} y={BOWL.y} hasSpoon={progress < STARTS.break} />
+      {stageId === 'pour' ? null : (
+        <Vapor
+          origins={aromaOrigins}
+          height={54}
+          color="accent"
+          opacity={isDry ? 0.8 : aromaOpacity}
+        />
       )}
       <Bowl progress={progress} />
       <Spoons progress={progress} stageId={stageId} />
-      <Readings progress={progress} />
-    </G>
+    </CounterBackdrop>
   );
 }

@@ -93,7 +93,7 @@ function Wheel({ sectors, trail }) {
 }
 
 function createTarget({ node, center, ringIndex }, isZoomed) {
-  const width = ringIndex === 0 || isZoomed ? 64 : 48;
+  const width = ringIndex === 0 || isZoomed ? 64 : 52;
   const height = ringIndex === 0 && isZoomed ? 130 : width;
   return {
     id: node.name,

@@ -8,12 +8,9 @@ import { TapTargets } from '../../controls/TapTargets';
 import { Diagram } from '../../Diagram';
 import { createEspressoLayers, Cup } from '../../parts/Cup';
 import { Label } from '../../svg/Label';
-import { Tag } from '../../svg/Tag';
 import { HeadProfile } from './HeadProfile';
 import { SENSES } from './senses';
 
-const TAG = { x: 46, firstY: 22, width: 90, height: 32, pitch: 43 };
-const HEAD_OFFSET = 'translate(12 0)';
 const COFFEE_LAYERS = createEspressoLayers(0.64);
 const SIP_PATH =
   'M137 155C146 146 166 142 180 148C186 151 190 156 192 161C178 149 152 149 137 155Z';
@@ -24,19 +21,11 @@ const NOSE_OPTIONS = [
   { value: true, label: 'Nose pinched' },
 ];
 
-const TARGETS = SENSES.map(({ id, label }, index) => ({
-  id,
-  label,
-  x: TAG.x,
-  y: TAG.firstY + index * TAG.pitch,
-  width: TAG.width,
-  height: TAG.pitch,
-}));
-
-const HEAD_TARGETS = [
-  { id: 'sniff', label: 'Nostrils', x: 146, y: 108, width: 72, height: 50 },
-  { id: 'taste', label: 'Tongue', x: 168, y: 166, width: 72, height: 56 },
-  { id: 'retronasal', label: 'Back of the throat', x: 228, y: 142, width: 48, height: 90 },
+const SENSE_OPTIONS = SENSES.map(({ id, label }) => ({ value: id, label }));
+const TARGETS = [
+  { id: 'sniff', label: 'Nostrils', x: 134, y: 108, width: 72, height: 56 },
+  { id: 'taste', label: 'Tongue', x: 154, y: 164, width: 72, height: 56 },
+  { id: 'retronasal', label: 'Back of the throat', x: 216, y: 142, width: 52, height: 90 },
 ];
 
 function Signal({ signal: { aromaPath, receptorPath, nervePath, perception, hasSip } }) {
@@ -70,42 +59,26 @@ export default function TasteAromaMouthfeelDiagram() {
 
   return (
     <Diagram hint="Tap a path" caption={signal}>
+      <SegmentedControl
+        label="Sense"
+        options={SENSE_OPTIONS}
+        value={senseId}
+        onChange={setSenseId}
+      />
       <Canvas
         height={240}
         description="A head in section beside a cup, showing the nose, mouth and throat"
-        overlay={
-          <>
-            <TapTargets targets={TARGETS} selectedId={senseId} onSelect={setSenseId} />
-            <TapTargets targets={HEAD_TARGETS} selectedId={senseId} onSelect={setSenseId} />
-          </>
-        }
+        overlay={<TapTargets targets={TARGETS} selectedId={senseId} onSelect={setSenseId} />}
       >
-        <Cup x={66} y={236} width={66} height={46} layers={COFFEE_LAYERS} />
-        <G transform={HEAD_OFFSET}>
-          <HeadProfile />
-          <Signal signal={signal} />
-          {isNosePinched ? (
-            <G>
-              <Path d={NOSE_CLIP_PATH} fill={MATERIALS.woodLight} stroke={MATERIALS.woodDark} />
-              <Path
-                d="M93 126.5 130 114M107 117l3 9"
-                stroke={MATERIALS.woodDark}
-                strokeWidth={1.5}
-              />
-            </G>
-          ) : null}
-        </G>
-        {TARGETS.map(({ id, label, x, y }) => (
-          <Tag
-            key={id}
-            x={x}
-            y={y}
-            width={TAG.width}
-            height={TAG.height}
-            label={label}
-            isSelected={id === senseId}
-          />
-        ))}
+        <Cup x={48} y={236} width={78} height={52} layers={COFFEE_LAYERS} />
+        <HeadProfile />
+        <Signal signal={signal} />
+        {isNosePinched ? (
+          <G>
+            <Path d={NOSE_CLIP_PATH} fill={MATERIALS.woodLight} stroke={MATERIALS.woodDark} />
+            <Path d="M93 126.5 130 114M107 117l3 9" stroke={MATERIALS.woodDark} strokeWidth={1.5} />
+          </G>
+        ) : null}
       </Canvas>
       <SegmentedControl
         label="Nose"
