@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
+import { Deferred } from '../../components/Deferred';
 import { IconButton } from '../../components/IconButton';
 import { SaveErrorNotice } from '../../components/SaveErrorNotice';
 import { SaveRecordButton } from '../../components/SaveRecordButton';
@@ -73,9 +74,13 @@ export function BlendForm({ record }) {
         disabled={!canAddBean}
         onPress={form.addBean}
       />
-      <SectionHeader title="Pricing" detail="Prices exclude tax" />
-      <PricingFields form={form} />
-      {!record && <Button label="Start a new blend" variant="link" onPress={form.startNewBlend} />}
+      <Deferred>
+        <SectionHeader title="Pricing" detail="Prices exclude tax" />
+        <PricingFields form={form} />
+        {!record && (
+          <Button label="Start a new blend" variant="link" onPress={form.startNewBlend} />
+        )}
+      </Deferred>
     </Screen>
   );
 }

@@ -3,6 +3,7 @@ import { useRef } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
+import { Deferred } from '../../components/Deferred';
 import { IconButton } from '../../components/IconButton';
 import { Notice } from '../../components/Notice';
 import { Row } from '../../components/Row';
@@ -16,6 +17,9 @@ import { AttributeSlider } from './AttributeSlider';
 import { CuppingHero } from './CuppingHero';
 import { useCuppingForm } from './useCuppingForm';
 
+// The sliders that show on a phone below the chart and the name.
+const INITIAL_SLIDER_COUNT = 3;
+
 export function CuppingForm({ session, shouldCloseOnSave }) {
   const navigation = useNavigation();
   const scrollRef = useRef(null);
@@ -28,6 +32,15 @@ export function CuppingForm({ session, shouldCloseOnSave }) {
     Keyboard.dismiss();
     scrollRef.current?.scrollTo({ y: 0, animated: false });
   }
+
+  const sliders = CUPPING_ATTRIBUTES.map((attribute) => (
+    <AttributeSlider
+      key={attribute.id}
+      attribute={attribute}
+      score={inputs.scores[attribute.id]}
+      onChange={form.setScore}
+    />
+  ));
 
   const footer = (
     <>
@@ -78,26 +91,22 @@ export function CuppingForm({ session, shouldCloseOnSave }) {
         autoCapitalize="words"
         returnKeyType="done"
       />
-      {CUPPING_ATTRIBUTES.map((attribute) => (
-        <AttributeSlider
-          key={attribute.id}
-          attribute={attribute}
-          score={inputs.scores[attribute.id]}
-          onChange={form.setScore}
+      {sliders.slice(0, INITIAL_SLIDER_COUNT)}
+      <Deferred>
+        {sliders.slice(INITIAL_SLIDER_COUNT)}
+        <TextField
+          label="Notes"
+          placeholder="What do you taste, hot and as it cools?"
+          multiline
+          value={inputs.notes}
+          errorMessage={notes.errorMessage}
+          onChangeText={(text) => setInputs({ ...inputs, notes: text })}
         />
-      ))}
-      <TextField
-        label="Notes"
-        placeholder="What do you taste, hot and as it cools?"
-        multiline
-        value={inputs.notes}
-        errorMessage={notes.errorMessage}
-        onChangeText={(text) => setInputs({ ...inputs, notes: text })}
-      />
-      <AppText variant="caption" color="textMuted">
-        Based on the Specialty Coffee Association’s 2004 form. The total adds 30 points for
-        uniformity, clean cup and sweetness, so it suits coffees with no defects.
-      </AppText>
+        <AppText variant="caption" color="textMuted">
+          Based on the Specialty Coffee Association’s 2004 form. The total adds 30 points for
+          uniformity, clean cup and sweetness, so it suits coffees with no defects.
+        </AppText>
+      </Deferred>
     </Screen>
   );
 }

@@ -2,6 +2,7 @@ import { StyleSheet } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
+import { Deferred } from '../../components/Deferred';
 import { Icon } from '../../components/Icon';
 import { ListCard } from '../../components/ListCard';
 import { ListRow } from '../../components/ListRow';
@@ -34,33 +35,35 @@ export function CreditsScreen() {
           />
         ))}
       </ListCard>
-      <SectionHeader title="Fonts, icons and map" />
-      <ListCard>
-        {OTHER_CREDITS.map((credit) => (
-          <ListRow key={credit.title} {...credit} />
-        ))}
-      </ListCard>
-      <SectionHeader title="Licenses" />
-      <ListCard>
-        {LICENSE_LINKS.map(({ title, url }) => (
-          <ListRow
-            key={url}
-            role="link"
-            title={title}
-            subtitle={url}
-            trailing={<Icon name="open-outline" color="accent" />}
-            onPress={() => openUrl(url)}
-          />
-        ))}
-      </ListCard>
-      <Card>
-        <AppText variant="bodyStrong" role="heading">
-          MIT License
-        </AppText>
-        <AppText variant="caption" color="textMuted">
-          {MIT_LICENSE_TEXT}
-        </AppText>
-      </Card>
+      <Deferred>
+        <SectionHeader title="Fonts, icons and map" />
+        <ListCard>
+          {OTHER_CREDITS.map((credit) => (
+            <ListRow key={credit.title} {...credit} />
+          ))}
+        </ListCard>
+        <SectionHeader title="Licenses" />
+        <ListCard>
+          {LICENSE_LINKS.map(({ title, url }) => (
+            <ListRow
+              key={url}
+              role="link"
+              title={title}
+              subtitle={url}
+              trailing={<Icon name="open-outline" color="accent" />}
+              onPress={() => openUrl(url)}
+            />
+          ))}
+        </ListCard>
+        <Card>
+          <AppText variant="bodyStrong" role="heading">
+            MIT License
+          </AppText>
+          <AppText variant="caption" color="textMuted">
+            {MIT_LICENSE_TEXT}
+          </AppText>
+        </Card>
+      </Deferred>
     </Screen>
   );
 }

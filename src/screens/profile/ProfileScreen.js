@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { expo as appConfig } from '../../../app.json';
 import { AppText } from '../../components/AppText';
+import { Deferred } from '../../components/Deferred';
 import { ListCard } from '../../components/ListCard';
 import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/screen/Screen';
@@ -43,38 +44,40 @@ export function ProfileScreen({ navigation }) {
         />
       </ListCard>
       <SubscriptionSection />
-      <SectionHeader title="Your data" />
-      <ListCard>
-        <ListRow
-          icon="archive-outline"
-          title="Backup"
-          subtitle="Export a copy, or restore one"
-          onPress={() => navigation.navigate('Backup')}
-        />
-        <DeleteDataRow />
-      </ListCard>
-      <SectionHeader title="About" />
-      <ListCard>
-        <ListRow
-          icon="images-outline"
-          title="Credits"
-          onPress={() => navigation.navigate('Credits')}
-        />
-        <ListRow
-          icon="document-text-outline"
-          title="Terms"
-          onPress={() => navigation.navigate('Terms')}
-        />
-        <ListRow
-          icon="shield-checkmark-outline"
-          title="Privacy"
-          onPress={() => navigation.navigate('Privacy')}
-        />
-      </ListCard>
-      <View style={styles.version}>
-        <Seal size={40} />
-        <AppText variant="caption" color="textMuted">{`Demitasse ${appConfig.version}`}</AppText>
-      </View>
+      <Deferred>
+        <SectionHeader title="Your data" />
+        <ListCard>
+          <ListRow
+            icon="archive-outline"
+            title="Backup"
+            subtitle="Export a copy, or restore one"
+            onPress={() => navigation.navigate('Backup')}
+          />
+          <DeleteDataRow />
+        </ListCard>
+        <SectionHeader title="About" />
+        <ListCard>
+          <ListRow
+            icon="images-outline"
+            title="Credits"
+            onPress={() => navigation.navigate('Credits')}
+          />
+          <ListRow
+            icon="document-text-outline"
+            title="Terms"
+            onPress={() => navigation.navigate('Terms')}
+          />
+          <ListRow
+            icon="shield-checkmark-outline"
+            title="Privacy"
+            onPress={() => navigation.navigate('Privacy')}
+          />
+        </ListCard>
+        <View style={styles.version}>
+          <Seal size={40} />
+          <AppText variant="caption" color="textMuted">{`Demitasse ${appConfig.version}`}</AppText>
+        </View>
+      </Deferred>
     </Screen>
   );
 }
