@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { Text } from 'react-native-svg';
 
 import { FONTS } from '../../constants/theme';
@@ -12,7 +13,7 @@ export function estimateLabelWidth(text) {
 }
 
 /** Text whose vertical center is `y`. `color` is a theme token or any color. */
-export function Label({
+export const Label = memo(function Label({
   x,
   y,
   anchor = 'middle',
@@ -36,4 +37,4 @@ export function Label({
       {children}
     </Text>
   );
-}
+});

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { G, Rect } from 'react-native-svg';
 
 import { useTheme } from '../../context/theme';
@@ -6,7 +7,7 @@ import { estimateLabelWidth, Label } from './Label';
 const PADDING = 20;
 
 /** A pill-shaped label centered on (`x`, `y`). `width` defaults to an estimate from `label`. */
-export function Tag({
+export const Tag = memo(function Tag({
   x,
   y,
   label,
@@ -30,4 +31,4 @@ export function Tag({
       </Label>
     </G>
   );
-}
+});

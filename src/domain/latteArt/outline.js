@@ -7,7 +7,9 @@ const MIN_SEGMENT_LENGTH = 0.018;
 const MAX_SEGMENT_LENGTH = 0.08;
 
 function getDistance(start, end) {
-  return Math.sqrt((end.x - start.x) ** 2 + (end.y - start.y) ** 2);
+  const dx = end.x - start.x;
+  const dy = end.y - start.y;
+  return Math.sqrt(dx * dx + dy * dy);
 }
 
 function interpolatePoint(start, end, fraction) {
@@ -52,7 +54,8 @@ export function createRibbonOutline({ path, maxRadius, endRadius }, endFraction)
 export function resampleOutline(outline) {
   const pointCount = outline.length;
   const resampled = [];
-  outline.forEach((point, index) => {
+  for (let index = 0; index < pointCount; index += 1) {
+    const point = outline[index];
     const next = outline[(index + 1) % pointCount];
     const segmentLength = getDistance(point, next);
     const isCrowded =
@@ -69,6 +72,6 @@ export function resampleOutline(outline) {
         y: (9 * (point.y + next.y) - previous.y - afterNext.y) / 16,
       });
     }
-  });
+  }
   return resampled;
 }

@@ -17,7 +17,7 @@ function addLayer(layers, { origin, stepRadius, layerRadius }) {
   const radius = Math.hypot(stepRadius, layerRadius * TRAPPED_CANVAS_RATIO);
   return [
     ...displaceLayers(layers, (point) => spreadPoint(point, { origin, radius })),
-    createCircleOutline(origin, stepRadius * Math.sqrt(getWallDamping(origin))),
+    createCircleOutline(origin, stepRadius * Math.sqrt(getWallDamping(origin.x, origin.y))),
   ];
 }
 

@@ -5,16 +5,16 @@ const RAYS = Array.from({ length: RAY_COUNT }, (_, index) => {
 });
 const NEIGHBOR_COUNT = 8;
 
-function findNeighborOffsets(center, centers) {
-  return centers
-    .filter((other) => other !== center)
-    .map((other) => {
-      const x = other.x - center.x;
-      const y = other.y - center.y;
-      return { x, y, distance: Math.sqrt(x * x + y * y) };
-    })
-    .sort((first, second) => first.distance - second.distance)
-    .slice(0, NEIGHBOR_COUNT);
+/** Returns the offsets to the nearest NEIGHBOR_COUNT of `centers` within `maxDistance`. */
+function findNeighborOffsets(center, centers, maxDistance) {
+  const offsets = [];
+  for (const other of centers) {
+    const x = other.x - center.x;
+    const y = other.y - center.y;
+    const distance = Math.sqrt(x * x + y * y);
+    if (other !== center && distance < maxDistance) offsets.push({ x, y, distance });
+  }
+  return offsets.sort((first, second) => first.distance - second.distance).slice(0, NEIGHBOR_COUNT);
 }
 
 /**
@@ -23,7 +23,7 @@ function findNeighborOffsets(center, centers) {
  */
 export function createFoamCells(centers, { maxRadius, wallThickness }) {
   return centers.map((center) => {
-    const offsets = findNeighborOffsets(center, centers);
+    const offsets = findNeighborOffsets(center, centers, 2 * maxRadius + wallThickness);
     return RAYS.map((ray) => {
       let radius = maxRadius;
       for (const { x, y, distance } of offsets) {
