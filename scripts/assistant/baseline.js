@@ -1,6 +1,6 @@
 import { splitWords } from '../../src/domain/assistant/extractTerms';
 import { SCORE_THRESHOLD } from '../../src/domain/assistant/overlap';
-import { STOP_WORDS } from '../../src/domain/assistant/vocabulary';
+import { STOP_WORDS } from '../../src/domain/assistant/vocabulary/stopWords';
 
 const getWordSet = (text) => new Set(splitWords(text).filter((word) => !STOP_WORDS.has(word)));
 

@@ -1,15 +1,14 @@
-import { stemmer } from 'stemmer';
-
 import { countCodePoints } from '../text/readText';
-import { correctTypo } from './correctTypo';
-import { createPairTerms, extractTerms, extractWords } from './extractTerms';
-import { createOverlapScorer, SCORE_THRESHOLD } from './overlap';
+import { analyzeQuestion } from './analyzeQuestion';
+import { choosePassage } from './choosePassage';
+import { SCORE_THRESHOLD, scoreOverlap } from './overlap';
+import { rankLessons } from './rankLessons';
+import { searchIndex } from './searchIndex';
 
 export const MAX_QUESTION_LENGTH = 300;
 const MAX_RELATED_COUNT = 2;
-const MAX_CORRECTION_COUNT = 3;
-// How much the whole lesson's relevance counts beside that of its best passage.
-const LESSON_RELEVANCE_WEIGHT = 1;
+// A lesson is related only if its relevance reaches this share of the cited lesson's.
+const MIN_RELATED_SHARE = 0.3;
 
 /** Returns why `question` cannot be searched, 'empty', 'noWords' or 'tooLong', or null. */
 export function findQuestionProblem(question) {
@@ -18,35 +17,15 @@ export function findQuestionProblem(question) {
   return /\p{L}/u.test(question) ? null : 'noWords';
 }
 
-function extractCorrectedTerms(question, index) {
-  const words = extractWords(question);
-  const unknownWords = words.filter((word) => !index.chunkCountByTerm.has(stemmer(word)));
-  const correctableWords = unknownWords.slice(0, MAX_CORRECTION_COUNT);
-  const correctWord = (word) =>
-    (correctableWords.includes(word) && correctTypo(word, index.words)) || word;
-  return extractTerms(words.map(correctWord).join(' '));
-}
-
-/** Returns each result's relevance from 0 to 1, by id. */
-function searchRelevance(search, query) {
-  const results = search.search(query);
-  return new Map(results.map(({ id, score }) => [id, score / results[0].score]));
-}
-
-function rankChunks(terms, index) {
-  const query = [...new Set([...terms, ...createPairTerms(terms)])].join(' ');
-  const lessonRelevance = searchRelevance(index.lessonSearch, query);
-  const scoreOverlap = createOverlapScorer(terms, index);
-
-  return [...searchRelevance(index.passageSearch, query)]
-    .map(([chunkIndex, passageRelevance]) => {
-      const chunk = index.chunks[chunkIndex];
-      const relevance =
-        passageRelevance + LESSON_RELEVANCE_WEIGHT * lessonRelevance.get(chunk.lessonId);
-      return { chunk, relevance, score: scoreOverlap(chunk) };
+/** Returns `{ chunk, relevance, score }` for each passage that reaches the threshold, best first. */
+function findMatches(query, { chunks, lexicon, passageSearch }) {
+  return [...searchIndex(passageSearch, query)]
+    .map(([chunkIndex, relevance]) => {
+      const chunk = chunks[chunkIndex];
+      const passageTerms = chunk.terms.concat(...lexicon.keywordsByLessonId[chunk.lessonId]);
+      return { chunk, relevance, score: scoreOverlap(query, passageTerms) };
     })
-    .filter(({ score }) => score >= SCORE_THRESHOLD)
-    .sort((a, b) => b.relevance - a.relevance);
+    .filter(({ score }) => score >= SCORE_THRESHOLD);
 }
 
 /**
@@ -55,11 +34,16 @@ function rankChunks(terms, index) {
  */
 export function answerQuestion(question, index) {
   if (findQuestionProblem(question)) return null;
-  const terms = extractCorrectedTerms(question, index);
-  const matches = rankChunks(terms, index);
+  const query = analyzeQuestion(question, index.lexicon);
+  const matches = findMatches(query, index);
   if (matches.length === 0) return null;
 
-  const [{ chunk, score }] = matches;
-  const lessonIds = [...new Set(matches.map((match) => match.chunk.lessonId))];
-  return { chunk, score, terms, relatedLessonIds: lessonIds.slice(1, 1 + MAX_RELATED_COUNT) };
+  const [bestLesson, ...otherLessons] = rankLessons(query, matches, index);
+  const lessonMatches = matches.filter(({ chunk }) => chunk.lessonId === bestLesson.lessonId);
+  const { chunk, score } = choosePassage(question, lessonMatches);
+  const relatedLessonIds = otherLessons
+    .filter(({ relevance }) => relevance >= MIN_RELATED_SHARE * bestLesson.relevance)
+    .slice(0, MAX_RELATED_COUNT)
+    .map(({ lessonId }) => lessonId);
+  return { chunk, score, terms: [...query.weightByTerm.keys()], relatedLessonIds };
 }

@@ -1,8 +1,8 @@
 import MiniSearch from 'minisearch';
 
-import { createPairTerms, extractTerms, extractWords } from './extractTerms';
+import { buildLexicon } from './buildLexicon';
+import { createPairTerms, extractTerms } from './extractTerms';
 import { LESSON_SEARCH_OPTIONS, PASSAGE_SEARCH_OPTIONS } from './searchOptions';
-import { SUBJECT_WORDS } from './vocabulary';
 
 const TIERS = ['basics', 'more', 'deep'];
 // An exercise tells the reader what to do next; it answers no question.
@@ -80,18 +80,11 @@ function removeRarePairs(documents, chunks) {
 /** Builds the assistant's index, as JSON data, from the compiled `lessons`. */
 export function buildIndex(lessons) {
   const chunks = lessons.flatMap(createChunks);
-  const keywords = lessons.flatMap((lesson) => [lesson.title, ...lesson.keywords]);
   const passageDocuments = removeRarePairs(chunks.map(createPassageDocument), chunks);
 
   return {
     chunks,
-    words: [...new Set(extractWords([SUBJECT_WORDS, ...keywords].join('. ')))],
-    subjects: [
-      ...new Set([
-        ...keywords.map((keyword) => extractTerms(keyword).join(' ')),
-        ...extractTerms(SUBJECT_WORDS),
-      ]),
-    ].filter(Boolean),
+    lexicon: buildLexicon(lessons, chunks),
     passageSearch: createSearchIndex(PASSAGE_SEARCH_OPTIONS, passageDocuments),
     lessonSearch: createSearchIndex(LESSON_SEARCH_OPTIONS, lessons.map(createLessonDocument)),
   };

@@ -2,23 +2,15 @@ import MiniSearch from 'minisearch';
 
 import { LESSON_SEARCH_OPTIONS, PASSAGE_SEARCH_OPTIONS } from './searchOptions';
 
-/** Turns the JSON data of `buildIndex` into the index that `answerQuestion` searches. */
-export function openIndex({ chunks, words, subjects, passageSearch, lessonSearch }) {
-  const chunkCountByTerm = new Map(
-    subjects.flatMap((subject) => subject.split(' ')).map((term) => [term, 0])
-  );
-  const topicTerms = new Set(chunkCountByTerm.keys());
-  for (const chunk of chunks) {
-    for (const term of chunk.terms)
-      chunkCountByTerm.set(term, (chunkCountByTerm.get(term) ?? 0) + 1);
-  }
+function openLexicon({ entries, subjectTerms, ...lexicon }) {
+  return { ...lexicon, entryByTerm: new Map(entries), subjectTerms: new Set(subjectTerms) };
+}
 
+/** Turns the JSON data of `buildIndex` into the index that `answerQuestion` searches. */
+export function openIndex({ chunks, lexicon, passageSearch, lessonSearch }) {
   return {
     chunks,
-    words,
-    subjects,
-    topicTerms,
-    chunkCountByTerm,
+    lexicon: openLexicon(lexicon),
     passageSearch: MiniSearch.loadJS(passageSearch, PASSAGE_SEARCH_OPTIONS),
     lessonSearch: MiniSearch.loadJS(lessonSearch, LESSON_SEARCH_OPTIONS),
   };
