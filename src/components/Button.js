@@ -6,6 +6,8 @@ import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
+const OUTLINE_WIDTH = 1.5;
+
 const TOKENS_BY_VARIANT = {
   primary: { background: 'primary', foreground: 'onPrimary' },
   secondary: { background: 'track', foreground: 'text' },
@@ -15,7 +17,8 @@ const TOKENS_BY_VARIANT = {
 
 function getTokens(variant, disabled) {
   if (!disabled) return TOKENS_BY_VARIANT[variant];
-  return { background: variant === 'link' ? null : 'surfaceMuted', foreground: 'textMuted' };
+  // An outline without a fill, so that a disabled button cannot pass for a secondary one.
+  return { border: variant === 'link' ? null : 'track', foreground: 'textMuted' };
 }
 
 /** `isLarge` is the 72-point main action of the timer and the drills. */
@@ -31,7 +34,7 @@ export function Button({
   ...props
 }) {
   const { colors } = useTheme();
-  const { background, foreground } = getTokens(variant, disabled);
+  const { background, border, foreground } = getTokens(variant, disabled);
 
   return (
     <Touchable
@@ -43,6 +46,7 @@ export function Button({
         variant === 'link' && styles.link,
         isLarge && styles.large,
         { backgroundColor: colors[background] },
+        border && [styles.outlined, { borderColor: colors[border] }],
         style,
       ]}
       {...props}
@@ -75,6 +79,11 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.full,
   },
   link: { minHeight: TOUCH_TARGET_SIZE, paddingHorizontal: SPACING.sm },
+  outlined: {
+    borderWidth: OUTLINE_WIDTH,
+    paddingVertical: SPACING.sm - OUTLINE_WIDTH,
+    paddingHorizontal: SPACING.lg - OUTLINE_WIDTH,
+  },
   large: { minHeight: 72 },
   label: { flexShrink: 1 },
   largeLabel: { fontSize: 19, lineHeight: 25 },

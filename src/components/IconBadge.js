@@ -9,7 +9,7 @@ export function IconBadge({
   name,
   size = TOUCH_TARGET_SIZE,
   color = 'accent',
-  background = 'surfaceMuted',
+  background = 'badge',
   style,
 }) {
   const { colors } = useTheme();

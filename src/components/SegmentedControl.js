@@ -48,5 +48,5 @@ const useStyles = createThemedStyles((colors) => ({
     borderWidth: 1,
     borderColor: colors.surfaceMuted,
   },
-  selected: { borderColor: colors.track, backgroundColor: colors.surface },
+  selected: { borderColor: colors.track, backgroundColor: colors.surfaceRaised },
 }));

@@ -2,6 +2,8 @@ export const LIGHT_COLORS = {
   background: '#f6efe7',
   surface: '#fffaf5',
   surfaceMuted: '#f3e7d9',
+  surfaceRaised: '#fffaf5',
+  badge: '#f3e7d9',
   border: '#eadbce',
   track: '#e8d8c6',
   text: '#1f140f',
@@ -20,6 +22,9 @@ export const DARK_COLORS = {
   background: '#140d0a',
   surface: '#211611',
   surfaceMuted: '#2e2019',
+  surfaceRaised: '#634734',
+  // Translucent, so that it lightens a hero card's gradient as much as a flat surface.
+  badge: 'rgba(255, 249, 241, 0.1)',
   border: '#3d2b21',
   track: '#463226',
   text: '#f8efe6',

@@ -4,7 +4,6 @@ import { AppText } from '../../components/AppText';
 import { HeroCard } from '../../components/HeroCard';
 import { IconBadge } from '../../components/IconBadge';
 import { Row } from '../../components/Row';
-import { FIXED_COLORS } from '../../constants/theme';
 import { UNITS } from '../../domain/converter/units';
 import { formatFieldText } from '../../domain/numbers/formatFieldText';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
@@ -41,7 +40,7 @@ export function ConversionHero({ categoryId, value, fromUnitId, toUnitId, result
             >{`About ${result.preciseText} ${toUnit.symbol}`}</AppText>
           ) : null}
         </View>
-        <IconBadge name={ICONS_BY_CATEGORY[categoryId]} size={64} style={styles.badge} />
+        <IconBadge name={ICONS_BY_CATEGORY[categoryId]} size={64} />
       </Row>
     </HeroCard>
   );
@@ -53,5 +52,4 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   readout: { alignItems: 'baseline', rowGap: 0 },
   number: { flexShrink: 1 },
-  badge: { backgroundColor: FIXED_COLORS.heroOverlay },
 });

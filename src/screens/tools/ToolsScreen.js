@@ -8,7 +8,7 @@ import { IconBadge } from '../../components/IconBadge';
 import { Screen } from '../../components/screen/Screen';
 import { TabHeader } from '../../components/screen/TabHeader';
 import { SectionHeader } from '../../components/SectionHeader';
-import { FIXED_COLORS, RADIUS, SPACING } from '../../constants/theme';
+import { RADIUS, SPACING } from '../../constants/theme';
 import { TOOLS } from '../../constants/tools';
 import { useIsPro } from '../../hooks/useEntitlement';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
@@ -22,7 +22,7 @@ function ToolTile({ tool, isLocked, onPress }) {
       onPress={onPress}
       style={[styles.tile, isLargeText && styles.wideTile]}
     >
-      <IconBadge name={tool.icon} style={[styles.badge, tool.isPro && styles.proBadge]} />
+      <IconBadge name={tool.icon} style={styles.badge} />
       {isLocked && <Icon name="lock-closed" size={16} color="accent" style={styles.lock} />}
       <View>
         <AppText variant="bodyStrong" style={styles.title}>
@@ -74,7 +74,6 @@ const styles = StyleSheet.create({
   },
   wideTile: { width: '100%' },
   badge: { borderRadius: RADIUS.inner },
-  proBadge: { backgroundColor: FIXED_COLORS.heroOverlay },
   lock: { position: 'absolute', top: 14, right: 14 },
   title: { fontSize: 15 },
 });
