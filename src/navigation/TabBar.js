@@ -5,8 +5,9 @@ import { Platform, View } from 'react-native';
 import { AppText } from '../components/AppText';
 import { Icon } from '../components/Icon';
 import { Touchable } from '../components/Touchable';
-import { SPACING } from '../constants/theme';
+import { SPACING, TOUCH_TARGET_SIZE } from '../constants/theme';
 import { createThemedStyles } from '../context/theme';
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import { RunningTimerBar } from '../screens/timer/RunningTimerBar';
 import { TAB_ROUTES } from './routes';
 
@@ -15,6 +16,7 @@ const TAB_BAR_ROLE = Platform.OS === 'ios' ? 'tabbar' : 'tablist';
 
 export function TabBar({ state, navigation, insets }) {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const reportHeight = useContext(BottomTabBarHeightCallbackContext);
 
   function selectTab(route) {
@@ -29,7 +31,7 @@ export function TabBar({ state, navigation, insets }) {
       <View
         accessibilityRole={TAB_BAR_ROLE}
         collapsable={false}
-        style={[styles.bar, { paddingBottom: insets.bottom }]}
+        style={[styles.bar, isLargeText && styles.wrappingBar, { paddingBottom: insets.bottom }]}
       >
         {state.routes.map((route, index) => {
           const isSelected = index === state.index;
@@ -42,7 +44,7 @@ export function TabBar({ state, navigation, insets }) {
               aria-label={route.name}
               aria-selected={isSelected}
               onPress={() => selectTab(route)}
-              style={styles.tab}
+              style={isLargeText ? styles.wideTab : styles.tab}
             >
               <Icon name={isSelected ? tabIcon : `${tabIcon}-outline`} size={24} color={color} />
               <AppText
@@ -70,5 +72,16 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.surface,
   },
   tab: { flex: 1, alignItems: 'center', gap: 1, paddingTop: SPACING.sm, paddingBottom: 6 },
+  // Five large labels do not fit on one line, so the tabs wrap with each icon beside its label.
+  wrappingBar: { flexWrap: 'wrap' },
+  wideTab: {
+    flexGrow: 1,
+    minWidth: '30%',
+    minHeight: TOUCH_TARGET_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.xs,
+  },
   label: { fontSize: 11 },
 }));

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { FIXED_COLORS, PAGE_MARGIN, SPACING } from '../../constants/theme';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { AlwaysDark } from '../AlwaysDark';
 import { AppText } from '../AppText';
 import { PhotoBackdrop } from '../PhotoBackdrop';
@@ -12,6 +13,7 @@ const MIN_HEIGHT = 216;
 /** A full-bleed photograph with the back button and the title, for `Screen.cover`. */
 export function Cover({ photoId, overline, title }) {
   const insets = useSafeAreaInsets();
+  const isLargeText = useIsLargeText();
   return (
     <AlwaysDark>
       <View
@@ -26,7 +28,7 @@ export function Cover({ photoId, overline, title }) {
           <AppText variant="overline" color="primary">
             {overline}
           </AppText>
-          <AppText variant="display" role="heading" style={styles.title}>
+          <AppText variant="title" role="heading" style={!isLargeText && styles.title}>
             {title}
           </AppText>
         </View>
@@ -45,5 +47,6 @@ const styles = StyleSheet.create({
     backgroundColor: FIXED_COLORS.heroEnd,
   },
   backButton: { alignSelf: 'flex-start' },
+  // Under large text, this size would break a word such as "Fundamentals" in the middle.
   title: { fontSize: 30, lineHeight: 38 },
 });
