@@ -1,11 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
 import questions from '../src/curriculum/generated/questions.json';
+import { bindUnits } from '../src/domain/text/bindUnits';
 import { press } from './renderApp';
 
 export function getVisibleQuestion() {
   const headings = screen.getAllByRole('heading').map((heading) => heading.props.children);
-  return questions.find((question) => headings.includes(question.prompt));
+  return questions.find((question) => headings.includes(bindUnits(question.prompt)));
 }
 
 /** Answers the question on screen, and returns it. */

@@ -1,12 +1,15 @@
 import { expect } from '@playwright/test';
 
 import questions from '../../src/curriculum/generated/questions.json';
+import { bindUnits } from '../../src/domain/text/bindUnits';
 import { press } from './app';
 
 export async function answerQuestion(page, isCorrect) {
   await expect(page.getByRole('radio')).toHaveCount(4);
   const headings = await page.getByRole('heading').allTextContents();
-  const { options, correctIndex } = questions.find(({ prompt }) => headings.includes(prompt));
+  const { options, correctIndex } = questions.find(({ prompt }) =>
+    headings.includes(bindUnits(prompt))
+  );
   await press(page, options[(correctIndex + (isCorrect ? 0 : 1)) % options.length], 'radio');
 }
 

@@ -6,6 +6,7 @@ import { Icon } from '../components/Icon';
 import { Row } from '../components/Row';
 import { RADIUS, SPACING } from '../constants/theme';
 import { createThemedStyles } from '../context/theme';
+import { bindUnits } from '../domain/text/bindUnits';
 import { useAnnouncement } from '../hooks/useAnnouncement';
 
 /**
@@ -28,12 +29,12 @@ export function Diagram({ hint, caption, note, children }) {
       <View style={styles.caption}>
         <AppText testID="diagram-caption" variant="small">
           <AppText variant="smallStrong">{`${caption.title}. `}</AppText>
-          {caption.text}
+          {bindUnits(caption.text)}
         </AppText>
       </View>
       {note ? (
         <AppText variant="caption" color="textMuted">
-          {note}
+          {bindUnits(note)}
         </AppText>
       ) : null}
     </Card>

@@ -12,6 +12,7 @@ import { createThemedStyles } from '../../context/theme';
 import { TIER_TITLES } from '../../curriculum/lessonFormat';
 import { getLesson, getModule, isProLesson } from '../../curriculum/outline';
 import { markMatches } from '../../domain/assistant/markMatches';
+import { bindUnits } from '../../domain/text/bindUnits';
 import { useIsPro } from '../../hooks/useEntitlement';
 import { ReplyBubble } from './Bubbles';
 
@@ -30,7 +31,7 @@ export function Answer({ chunk, terms, relatedLessonIds }) {
       <ReplyBubble>
         {chunk.heading ? <AppText variant="heading">{chunk.heading}</AppText> : null}
         <AppText variant="lesson" selectable>
-          {markMatches(chunk.text, terms).map(({ text, isMatch }, index) =>
+          {markMatches(bindUnits(chunk.text), terms).map(({ text, isMatch }, index) =>
             isMatch ? (
               <Text key={index} style={styles.match}>
                 {text}

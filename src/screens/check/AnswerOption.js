@@ -4,6 +4,7 @@ import { IconBadge } from '../../components/IconBadge';
 import { LetterBadge } from '../../components/LetterBadge';
 import { SPACING } from '../../constants/theme';
 import { createThemedStyles } from '../../context/theme';
+import { bindUnits } from '../../domain/text/bindUnits';
 
 const BADGES_BY_VERDICT = {
   right: { name: 'checkmark', background: 'success' },
@@ -26,7 +27,7 @@ export function AnswerOption({ letter, text, isSelected, verdict, ...props }) {
       ) : (
         <LetterBadge text={letter} isFilled={isSelected} />
       )}
-      <AppText style={styles.text}>{text}</AppText>
+      <AppText style={styles.text}>{bindUnits(text)}</AppText>
     </Card>
   );
 }

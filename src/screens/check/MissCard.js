@@ -4,6 +4,7 @@ import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { Row } from '../../components/Row';
+import { bindUnits } from '../../domain/text/bindUnits';
 import { LessonLink } from './LessonLink';
 
 function AnswerLine({ label, text, icon, color, variant }) {
@@ -11,7 +12,7 @@ function AnswerLine({ label, text, icon, color, variant }) {
     <Row accessible role="group" aria-label={`${label}: ${text}`} style={styles.line}>
       <Icon name={icon} color={color} />
       <AppText variant={variant} color={color} style={styles.text}>
-        {text}
+        {bindUnits(text)}
       </AppText>
     </Row>
   );
@@ -20,7 +21,7 @@ function AnswerLine({ label, text, icon, color, variant }) {
 export function MissCard({ question, answer }) {
   return (
     <Card>
-      <AppText variant="bodyStrong">{question.prompt}</AppText>
+      <AppText variant="bodyStrong">{bindUnits(question.prompt)}</AppText>
       <AnswerLine
         label="Your answer"
         text={question.options[answer]}
@@ -36,7 +37,7 @@ export function MissCard({ question, answer }) {
         variant="smallStrong"
       />
       <AppText variant="small" color="textMuted">
-        {question.explanation}
+        {bindUnits(question.explanation)}
       </AppText>
       <LessonLink lessonId={question.lessonId} />
     </Card>

@@ -9,6 +9,7 @@ import { useServices } from '../../context/services';
 import { getQuestion } from '../../curriculum/questions';
 import { shuffleOptions } from '../../domain/learning/check';
 import { getNextIntervalDays, recordPracticeAnswer } from '../../domain/learning/practice';
+import { bindUnits } from '../../domain/text/bindUnits';
 import { useCollection } from '../../hooks/useCollection';
 import { useSaveAction } from '../../hooks/useSaveAction';
 import { practiceItemModel } from '../../storage/models/practiceItem';
@@ -72,7 +73,7 @@ export function PracticeQuestion({ title, item, pageIndex, pageCount, onNext }) 
           <AppText variant="bodyStrong" color={isCorrect ? 'success' : 'danger'}>
             {getVerdictText(item, isCorrect)}
           </AppText>
-          <AppText variant="small">{question.explanation}</AppText>
+          <AppText variant="small">{bindUnits(question.explanation)}</AppText>
           <LessonLink lessonId={question.lessonId} />
         </Card>
       )}

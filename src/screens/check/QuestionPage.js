@@ -6,6 +6,7 @@ import { Row } from '../../components/Row';
 import { Screen } from '../../components/screen/Screen';
 import { RADIUS, SPACING } from '../../constants/theme';
 import { createThemedStyles } from '../../context/theme';
+import { bindUnits } from '../../domain/text/bindUnits';
 import { AnswerOption } from './AnswerOption';
 
 const OPTION_LETTERS = ['A', 'B', 'C', 'D'];
@@ -56,7 +57,7 @@ export function QuestionPage({
         style={styles.overline}
       >{`Question ${pageIndex + 1} of ${pageCount}`}</AppText>
       <AppText variant="title" role="heading" style={styles.prompt}>
-        {question.prompt}
+        {bindUnits(question.prompt)}
       </AppText>
       <View role="radiogroup" aria-label="Answers" style={styles.options}>
         {optionOrder.map((optionIndex, displayIndex) => (

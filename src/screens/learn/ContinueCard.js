@@ -7,6 +7,7 @@ import { IconBadge } from '../../components/IconBadge';
 import { ProgressRing } from '../../components/ProgressRing';
 import { SPACING } from '../../constants/theme';
 import { getLesson, getModule, LESSONS } from '../../curriculum/outline';
+import { bindUnits } from '../../domain/text/bindUnits';
 import { useAnimatedFraction } from '../../hooks/useAnimatedFraction';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 
@@ -58,7 +59,7 @@ export function ContinueCard({ step, doneCount }) {
         </AppText>
         <AppText variant="heading">{title}</AppText>
         <AppText variant="caption" color="textMuted">
-          {detail}
+          {bindUnits(detail)}
         </AppText>
       </View>
       <IconBadge name="arrow-forward" size={40} color="onPrimary" background="primary" />

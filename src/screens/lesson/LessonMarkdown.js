@@ -5,11 +5,9 @@ import Markdown, { MarkdownIt } from 'react-native-markdown-display';
 import { AppText } from '../../components/AppText';
 import { FONTS, SPACING, TYPOGRAPHY } from '../../constants/theme';
 import { createThemedStyles } from '../../context/theme';
+import { bindUnits } from '../../domain/text/bindUnits';
 
 const markdownParser = MarkdownIt({ typographer: true });
-
-// A line never breaks between a number and its unit.
-const UNIT_SPACE_PATTERN = /(?<=\d) (?=°|(?:k?g|mg|ml|[cm]?m|s|oz|lb|ft|bar|ppm)\b)/g;
 
 const RULES = {
   heading2: (node, children, parents, styles) => (
@@ -34,7 +32,7 @@ export const LessonMarkdown = memo(function LessonMarkdown({ text }) {
   const styles = useStyles();
   return (
     <Markdown markdownit={markdownParser} rules={RULES} style={styles}>
-      {text.replace(UNIT_SPACE_PATTERN, '\u00a0')}
+      {bindUnits(text)}
     </Markdown>
   );
 });
