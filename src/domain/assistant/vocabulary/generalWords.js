@@ -51,10 +51,10 @@ const VERBS = `
   start state stay stood stop strengthen strive struggle stuck study stumble substitute succeed
   suffer suffice suggest suit summarize sunk supply support suppose surprise surround survive
   suspect sustain swap switch tackle tailor take taken talk tame taught teach temper tempt tend test
-  think thought threw throw thrown told tolerate took toss touch transfer transform translate treat
-  trigger trust try tune turn tweak underestimate undergo understood undertake undo unlock upgrade
-  urge use utilize validate value vary verify view wait warn warrant watch weaken went wish
-  withstand wonder wore work worn worry worsen write written wrote
+  think thought threw throw thrown told took toss touch transfer transform translate treat trigger
+  trust try tune turn tweak underestimate undergo understood undertake undo unlock upgrade urge use
+  utilize validate value vary verify view wait warn warrant watch weaken went wish withstand wonder
+  wore work worn worry worsen write written wrote
 `;
 
 const MODIFIERS = `

@@ -4,21 +4,21 @@ const HEALTH_WORDS = `
   arthritis aspirin asthma athlete athletic awake bedtime bladder bloat bloating blood bodybuilding
   bone bowel brain breastfeed breastfeeding bulletproof caloric calorie cancer cannabis carb
   carcinogen carcinogenic cardiac cardiovascular cholesterol cognitive colon constipation cortisol
-  cramp deficiency dehydrate dehydration dementia dental dentist dependency depression detox
-  detoxify diabetes diabetic diarrhea diet dietary digest digestion digestive disorder diuretic
-  dizziness dizzy doctor dopamine drowsy drug eczema enamel enema estrogen eyelid flatulence
-  gallbladder gastric gastritis gerd glaucoma gout gut gym hair hangover headache healthier
-  healthiest healthy heartburn hemorrhoid hormone hydrate hyperactivity hypertension hypoglycemia
-  ibs ibuprofen immune indigestion infant inflammation insomnia insulin intake intestine
-  intoxication itch kcal keto ketogenic ketosis kidney laxative lethal liver longevity lung
-  marijuana medication melatonin mental metabolism metabolize migraine mood mortality muscle nap
-  nausea nauseated nauseous nerve nervous neurological nicotine nootropic nutrition nutritional
-  obesity osteoporosis overdose painkiller paleo palpitation pancreas parkinson pee physiological
-  pill placebo poison poisonous poop prescription prostate psychoactive psychological rash reflux
-  seizure serotonin sober stamina stimulant stomach stunt supplement surgery tachycardia teenager
-  teeth testosterone theanine therapy thyroid tinnitus tired tiredness toddler tolerance tooth toxic
-  toxicity twitch ulcer unhealthy urinate urination urine vertigo virus vitamin vomit wakefulness
-  withdrawal workout wrinkle
+  cramp deficiency dehydrate dehydration dementia dental dentist depression detox detoxify diabetes
+  diabetic diarrhea diet dietary digest digestion digestive disorder diuretic dizziness dizzy doctor
+  dopamine drowsy drug eczema enamel enema estrogen eyelid flatulence gallbladder gastric gastritis
+  gerd glaucoma gout gut gym hair hangover headache healthier healthiest healthy heartburn
+  hemorrhoid hormone hydrate hyperactivity hypertension hypoglycemia ibs ibuprofen immune
+  indigestion infant inflammation insomnia insulin intake intestine intoxication itch kcal keto
+  ketogenic ketosis kidney laxative lethal liver longevity lung marijuana medication melatonin
+  mental metabolism metabolize migraine mood mortality muscle nap nausea nauseated nauseous nerve
+  nervous neurological nicotine nootropic nutrition nutritional obesity osteoporosis overdose
+  painkiller paleo palpitation pancreas parkinson pee physiological pill placebo poison poisonous
+  poop prescription prostate psychoactive psychological rash reflux seizure serotonin sober stamina
+  stimulant stomach stunt supplement surgery tachycardia teenager teeth testosterone theanine
+  therapy thyroid tinnitus tired tiredness toddler tolerance tooth toxic toxicity twitch ulcer
+  unhealthy urinate urination urine vertigo virus vitamin vomit wakefulness withdrawal workout
+  wrinkle
 `;
 
 const BRAND_NAMES = `
