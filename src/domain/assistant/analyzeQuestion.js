@@ -1,12 +1,13 @@
 import { correctTypo } from './correctTypo';
 import { createPairTerms, extractTerms, extractWords, getStem, joinStems } from './extractTerms';
 
-// A term that the lessons use weighs from about 0.5 to 10. These weights are on the same scale.
+// A term that the lessons use weighs from about 0.5 to 15. These weights are on the same scale.
 const UNKNOWN_MODIFIER_WEIGHT = 3;
 const UNKNOWN_NOUN_WEIGHT = 16;
 const PROPER_NOUN_WEIGHT = 35;
-const OFF_TOPIC_WEIGHT = 50;
+const OFF_TOPIC_WEIGHT = 45;
 const MISSING_SUBJECT_WEIGHT = 8;
+// With no coffee word in the question, an unfamiliar word is more likely to be its subject.
 const MISSING_SUBJECT_FACTOR = 2;
 
 // Bounds the time spent on a question full of unknown words.

@@ -1,10 +1,9 @@
 import { createPairTerms, extractTerms, extractWords, joinStems } from './extractTerms';
-import { COFFEE_WORDS } from './vocabulary/coffeeWords';
+import { COFFEE_WORDS, SPECIALIST_WORDS } from './vocabulary/coffeeWords';
 import { GENERAL_WORDS } from './vocabulary/generalWords';
 import { EVERYDAY_WORDS, OFF_TOPIC_PHRASES, OFF_TOPIC_WORDS } from './vocabulary/offTopicWords';
 
-const GENERAL_FACTOR = 0.4;
-const INCIDENTAL_FACTOR = 0.6;
+const FACTOR_BY_KIND = { specialist: 1.75, topic: 1, incidental: 0.6, general: 0.4, offTopic: 0 };
 // Added to a term's passage count, so that a single mention does not count as concentration.
 const CONCENTRATION_SMOOTHING = 2;
 
@@ -39,6 +38,7 @@ function classifyTerms(keywords, chunks) {
     ['general', extractTerms(GENERAL_WORDS)],
     ['topic', keywordTerms.filter((terms) => terms.length === 1).flat()],
     ['topic', extractTerms(COFFEE_WORDS)],
+    ['specialist', extractTerms(SPECIALIST_WORDS)],
     ['offTopic', extractTerms(OFF_TOPIC_WORDS)],
   ];
   return new Map(termsByKind.flatMap(([kind, terms]) => terms.map((term) => [term, kind])));
@@ -47,8 +47,8 @@ function classifyTerms(keywords, chunks) {
 function getWeight(kind, lessonIds, chunkCount) {
   // Inverse document frequency: from about 1 ("coffee") to 6 (one passage).
   const rarity = Math.log(1 + chunkCount / (lessonIds.length + 1));
-  if (kind === 'topic') return rarity * (1 + getConcentration(lessonIds));
-  return rarity * (kind === 'general' ? GENERAL_FACTOR : INCIDENTAL_FACTOR);
+  const isTopic = kind === 'specialist' || kind === 'topic';
+  return FACTOR_BY_KIND[kind] * rarity * (isTopic ? 1 + getConcentration(lessonIds) : 1);
 }
 
 /** Builds, as JSON data, everything that `analyzeQuestion` needs to know about words. */

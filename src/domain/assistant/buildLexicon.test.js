@@ -5,9 +5,9 @@ const LESSONS = [
   { id: 'milk', title: 'Milk', keywords: [] },
 ];
 const CHUNKS = [
-  { lessonId: 'foam', terms: ['milk', 'drainag', 'protein', 'film', 'big'] },
+  { lessonId: 'foam', terms: ['milk', 'drainag', 'protein', 'crema', 'film', 'big'] },
   { lessonId: 'foam', terms: ['milk', 'drainag'] },
-  { lessonId: 'milk', terms: ['milk', 'protein', 'film', 'big'] },
+  { lessonId: 'milk', terms: ['milk', 'protein', 'crema', 'film', 'big'] },
   { lessonId: 'milk', terms: ['milk'] },
 ];
 const entryByTerm = new Map(buildLexicon(LESSONS, CHUNKS).entries);
@@ -15,6 +15,7 @@ const entryByTerm = new Map(buildLexicon(LESSONS, CHUNKS).entries);
 test.each([
   ['a rare term above a frequent one', 'protein', 'milk'],
   ['a term of one lesson above an equally rare term of two', 'drainag', 'protein'],
+  ['a specialist word above an equally rare keyword', 'crema', 'protein'],
   ['a keyword above an equally rare word that is not one', 'protein', 'film'],
   ['any word of the lessons above an equally rare general word', 'film', 'big'],
 ])('weighs %s', (_, heavierTerm, lighterTerm) => {
