@@ -20,9 +20,9 @@ export const STEAM_START_REGION = {
 /** The shot, steaming and pour of `schedule` as bars. A dotted line is time spent waiting. */
 export function DrinkTimeline({ schedule }) {
   const { colors } = useTheme();
-  const { steamStart, steamEnd, pourStart } = schedule;
-  const pourX = getTimeX(pourStart);
-  const pourWidth = getTimeX(pourStart + POUR_SECONDS) - pourX;
+  const { steamStartSeconds, steamEndSeconds, pourStartSeconds } = schedule;
+  const pourX = getTimeX(pourStartSeconds);
+  const pourWidth = getTimeX(pourStartSeconds + POUR_SECONDS) - pourX;
   const middleY = (SHOT_ROW_Y + MILK_ROW_Y) / 2;
   const getBar = (start, end, y) => ({
     x: getTimeX(start),
@@ -35,13 +35,13 @@ export function DrinkTimeline({ schedule }) {
     <G>
       <Rect y={131} width={300} height={80} rx={12} fill={colors.background} />
       <Path
-        d={`M${STEAM_START_REGION.from.x} ${MILK_ROW_Y}H${getTimeX(steamStart)}`}
+        d={`M${STEAM_START_REGION.from.x} ${MILK_ROW_Y}H${getTimeX(steamStartSeconds)}`}
         stroke={colors.track}
         strokeWidth={4}
         strokeLinecap="round"
       />
       <Path
-        d={`M${getTimeX(SHOT_SECONDS)} ${SHOT_ROW_Y}H${pourX}M${getTimeX(steamEnd)} ${MILK_ROW_Y}H${pourX}`}
+        d={`M${getTimeX(SHOT_SECONDS)} ${SHOT_ROW_Y}H${pourX}M${getTimeX(steamEndSeconds)} ${MILK_ROW_Y}H${pourX}`}
         stroke={colors.danger}
         strokeWidth={3}
         strokeDasharray={[3, 4]}
@@ -56,12 +56,12 @@ export function DrinkTimeline({ schedule }) {
       </Label>
       <Shaded
         as={Rect}
-        {...getBar(steamStart, steamEnd, MILK_ROW_Y)}
+        {...getBar(steamStartSeconds, steamEndSeconds, MILK_ROW_Y)}
         colors={[MATERIALS.milk, MATERIALS.milkShade]}
         stroke={MATERIALS.porcelainEdge}
       />
       <Label
-        x={getTimeX((steamStart + steamEnd) / 2) + 5}
+        x={getTimeX((steamStartSeconds + steamEndSeconds) / 2) + 5}
         y={MILK_ROW_Y}
         isStrong
         color={MATERIALS.ink}

@@ -73,13 +73,13 @@ function WaitingMilk({ waitSeconds }) {
 }
 
 export default function OrderSequencingDiagram() {
-  const [steamStart, setSteamStart] = useState(-20);
-  const schedule = createSchedule(steamStart);
-  const sequence = getStage(SEQUENCES, steamStart);
+  const [steamStartSeconds, setSteamStartSeconds] = useState(-20);
+  const schedule = createSchedule(steamStartSeconds);
+  const sequence = getStage(SEQUENCES, steamStartSeconds);
   const lostSeconds = schedule.totalSeconds - FASTEST_SECONDS;
 
   function handleMove({ fraction }) {
-    setSteamStart(
+    setSteamStartSeconds(
       Math.round(mapRange(fraction, [0, 1], [STEAM_START_RANGE.min, STEAM_START_RANGE.max]))
     );
   }
@@ -97,7 +97,7 @@ export default function OrderSequencingDiagram() {
           <DragPoint
             label="Start of steaming"
             valueText={`${sequence.title}, ${schedule.totalSeconds} seconds in all`}
-            x={getTimeX(steamStart)}
+            x={getTimeX(steamStartSeconds)}
             y={STEAM_START_REGION.from.y}
             region={STEAM_START_REGION}
             onMove={handleMove}

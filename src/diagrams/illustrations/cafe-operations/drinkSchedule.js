@@ -1,6 +1,6 @@
 // Times are seconds from the start of the shot.
 export const SHOT_SECONDS = 30;
-export const STEAM_SECONDS = 25;
+const STEAM_SECONDS = 25;
 export const POUR_SECONDS = 10;
 export const STEAM_START_RANGE = { min: -STEAM_SECONDS, max: SHOT_SECONDS };
 
@@ -32,16 +32,16 @@ export const SEQUENCES = [
   },
 ];
 
-/** Returns the timing of one latte whose milk starts steaming at `steamStart`. */
-export function createSchedule(steamStart) {
-  const steamEnd = steamStart + STEAM_SECONDS;
-  const pourStart = Math.max(SHOT_SECONDS, steamEnd);
+/** Returns the timing of one latte whose milk starts steaming at `steamStartSeconds`. */
+export function createSchedule(steamStartSeconds) {
+  const steamEndSeconds = steamStartSeconds + STEAM_SECONDS;
+  const pourStartSeconds = Math.max(SHOT_SECONDS, steamEndSeconds);
   return {
-    steamStart,
-    steamEnd,
-    pourStart,
-    shotWaitSeconds: pourStart - SHOT_SECONDS,
-    milkWaitSeconds: pourStart - steamEnd,
-    totalSeconds: pourStart + POUR_SECONDS - Math.min(0, steamStart),
+    steamStartSeconds,
+    steamEndSeconds,
+    pourStartSeconds,
+    shotWaitSeconds: pourStartSeconds - SHOT_SECONDS,
+    milkWaitSeconds: pourStartSeconds - steamEndSeconds,
+    totalSeconds: pourStartSeconds + POUR_SECONDS - Math.min(0, steamStartSeconds),
   };
 }

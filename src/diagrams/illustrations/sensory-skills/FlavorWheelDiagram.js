@@ -62,10 +62,10 @@ function Hub({ family }) {
   );
 }
 
-function Wheel({ sectors, trail }) {
+function Wheel({ sectors, nodePath }) {
   const { colors } = useTheme();
-  const family = trail[1];
-  const selectedSector = sectors.find(({ node }) => node === trail.at(-1));
+  const family = nodePath[1];
+  const selectedSector = sectors.find(({ node }) => node === nodePath.at(-1));
   const getRing = (ringIndex) => sectors.filter((sector) => sector.ringIndex === ringIndex);
   return (
     <G transform={`translate(${CENTER} ${CENTER})`}>
@@ -106,20 +106,20 @@ function createTarget({ node, center, ringIndex }, isZoomed) {
 }
 
 export default function FlavorWheelDiagram() {
-  const [trail, setTrail] = useState([FLAVOR_TREE]);
-  const selectedNode = trail.at(-1);
-  const family = trail[1];
+  const [nodePath, setNodePath] = useState([FLAVOR_TREE]);
+  const selectedNode = nodePath.at(-1);
+  const family = nodePath[1];
   const sectors = layOutWheel(FLAVOR_TREE, family);
   const sectorTargets = sectors
     .filter(({ ringIndex }) => ringIndex < LABELED_RING_COUNT)
     .map((sector) => createTarget(sector, Boolean(family)));
   const targets = family ? [BACK_TARGET, ...sectorTargets] : sectorTargets;
-  const namedNodes = family ? trail.slice(1) : trail;
+  const namedNodes = family ? nodePath.slice(1) : nodePath;
   const title = namedNodes.map(({ name }) => name).join(' › ');
 
   function handleSelect(id) {
-    if (id === BACK_TARGET.id) setTrail([FLAVOR_TREE]);
-    else setTrail(sectors.find(({ node }) => node.name === id).trail);
+    if (id === BACK_TARGET.id) setNodePath([FLAVOR_TREE]);
+    else setNodePath(sectors.find(({ node }) => node.name === id).nodePath);
   }
 
   return (
@@ -131,7 +131,7 @@ export default function FlavorWheelDiagram() {
           <TapTargets targets={targets} selectedId={selectedNode.name} onSelect={handleSelect} />
         }
       >
-        <Wheel sectors={sectors} trail={trail} />
+        <Wheel sectors={sectors} nodePath={nodePath} />
       </Canvas>
     </Diagram>
   );

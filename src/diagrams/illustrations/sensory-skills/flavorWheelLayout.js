@@ -6,8 +6,8 @@ export const HUB_RADIUS = 36;
 const WHOLE_WHEEL_RADII = [HUB_RADIUS, 108, 137, 148];
 const FAMILY_RADII = [HUB_RADIUS, 108, 148];
 
-function layOutChildren({ parentTrail, radii, startDegrees, endDegrees, ringIndex }) {
-  const { children = [] } = parentTrail.at(-1);
+function layOutChildren({ parentPath, radii, startDegrees, endDegrees, ringIndex }) {
+  const { children = [] } = parentPath.at(-1);
   const [innerRadius, outerRadius] = radii.slice(ringIndex);
   const spanDegrees = (endDegrees - startDegrees) / children.length;
 
@@ -17,10 +17,10 @@ function layOutChildren({ parentTrail, radii, startDegrees, endDegrees, ringInde
       endDegrees: startDegrees + (index + 1) * spanDegrees,
     };
     const middleDegrees = angles.startDegrees + spanDegrees / 2;
-    const trail = [...parentTrail, node];
+    const nodePath = [...parentPath, node];
     const sector = {
       node,
-      trail,
+      nodePath,
       ringIndex,
       middleDegrees,
       center: getPolarPoint((innerRadius + outerRadius) / 2, middleDegrees),
@@ -28,18 +28,18 @@ function layOutChildren({ parentTrail, radii, startDegrees, endDegrees, ringInde
     };
     return [
       sector,
-      ...layOutChildren({ parentTrail: trail, radii, ...angles, ringIndex: ringIndex + 1 }),
+      ...layOutChildren({ parentPath: nodePath, radii, ...angles, ringIndex: ringIndex + 1 }),
     ];
   });
 }
 
 /**
  * Returns a sector for each descendant of `family`, or of `root` if `family` is undefined. A
- * sector's `trail` lists the nodes from `root` to its own.
+ * sector's `nodePath` lists the nodes from `root` to its own.
  */
 export function layOutWheel(root, family) {
   return layOutChildren({
-    parentTrail: family ? [root, family] : [root],
+    parentPath: family ? [root, family] : [root],
     radii: family ? FAMILY_RADII : WHOLE_WHEEL_RADII,
     startDegrees: 0,
     endDegrees: 360,
