@@ -10,5 +10,5 @@ export const PASSAGE_SEARCH_OPTIONS = {
 export const LESSON_SEARCH_OPTIONS = {
   ...TERM_OPTIONS,
   fields: ['topics', 'text'],
-  searchOptions: { boost: { topics: 1, text: 1.5 }, bm25: { k: 3, b: 0.5, d: 0 } },
+  searchOptions: { boost: { topics: 1, text: 1.5 }, bm25: { k: 5, b: 0.4, d: 0 } },
 };

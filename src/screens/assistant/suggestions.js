@@ -11,7 +11,7 @@ export const COVERED_TOPICS = [
   'Dialing in espresso',
   'Steaming milk',
   'Cupping',
-  'Roast levels',
+  'Light or dark roast',
   'Storing beans',
-  'Cold brew',
+  'Cold brew concentrate',
 ];
