@@ -6,7 +6,14 @@ import { useAnnouncement } from '../hooks/useAnnouncement';
 import { AppText } from './AppText';
 
 /** The border and error message of an input. A tap anywhere inside calls `onPress`. */
-export function FieldFrame({ isFocused, errorMessage, onPress, style, children }) {
+export function FieldFrame({
+  isFocused,
+  errorMessage,
+  isInvalid = Boolean(errorMessage),
+  onPress,
+  style,
+  children,
+}) {
   const styles = useStyles();
   useAnnouncement(errorMessage);
   return (
@@ -14,7 +21,7 @@ export function FieldFrame({ isFocused, errorMessage, onPress, style, children }
       accessible={false}
       tabIndex={-1}
       onPress={onPress}
-      style={[styles.frame, isFocused && styles.focused, errorMessage && styles.invalid, style]}
+      style={[styles.frame, isFocused && styles.focused, isInvalid && styles.invalid, style]}
     >
       {children}
       {errorMessage ? (

@@ -15,7 +15,7 @@ const MIN_BODY_WIDTH = 88;
 /**
  * A large number with a decimal keypad. `value` is the text as typed. `note` follows the label,
  * `prefix` and `unit` surround the number, and `onStep(direction)` adds steppers. `footer` sits
- * below the number, inside the frame.
+ * below the number, inside the frame. `isInvalid` marks a field whose error is shown elsewhere.
  */
 export function NumberField({
   label,
@@ -24,6 +24,7 @@ export function NumberField({
   unit,
   value,
   errorMessage,
+  isInvalid,
   leading,
   footer,
   minBodyWidth = MIN_BODY_WIDTH,
@@ -43,7 +44,7 @@ export function NumberField({
   }
 
   return (
-    <FieldFrame {...frameProps} errorMessage={errorMessage} style={style}>
+    <FieldFrame {...frameProps} errorMessage={errorMessage} isInvalid={isInvalid} style={style}>
       <Row canWrap>
         {leading}
         <View style={[styles.body, { width: minBodyWidth * fontScale }]}>

@@ -2,6 +2,7 @@ import { StyleSheet } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { InlineNumberField } from '../../components/InlineNumberField';
+import { Notice } from '../../components/Notice';
 import { Row } from '../../components/Row';
 import { EXTRACTION_RULES } from '../../domain/extraction/extractionYield';
 import { useModelData } from '../../hooks/useCollection';
@@ -17,6 +18,9 @@ export function ExtractionForm({ record, tabs }) {
   const savedBrews = useModelData(extractionCalcModel).filter(
     ({ id, brewStyle }) => brewStyle === inputs.brewStyle && id !== record?.id
   );
+  const invalidIds = Object.keys(EXTRACTION_RULES).filter(
+    (id) => !fields[id].isEmpty && fields[id].errorMessage
+  );
 
   return (
     <LabFormScreen
@@ -26,18 +30,21 @@ export function ExtractionForm({ record, tabs }) {
       historyRouteName="ExtractionHistory"
     >
       {tabs}
-      <Row canWrap style={styles.fields}>
+      <Row canWrap gap={6} style={styles.fields}>
         {Object.entries(EXTRACTION_RULES).map(([id, { label, unit }]) => (
           <InlineNumberField
             key={id}
             label={label}
             unit={unit}
             value={inputs[id]}
-            errorMessage={fields[id].isEmpty ? null : fields[id].errorMessage}
+            isInvalid={invalidIds.includes(id)}
             onChangeText={(text) => setInputs({ ...inputs, [id]: text })}
           />
         ))}
       </Row>
+      {invalidIds.map((id) => (
+        <Notice key={id} tone="danger" message={fields[id].errorMessage} />
+      ))}
       <ExtractionCard
         brewStyle={inputs.brewStyle}
         measurement={measurement}
