@@ -14,6 +14,7 @@ import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { BeanFields } from './BeanFields';
 import { BlendHero } from './BlendHero';
 import { formatBlendSummary } from './formatBlendSummary';
+import { PriceBreakdown } from './PriceBreakdown';
 import { PricingFields } from './PricingFields';
 import { useBlendForm } from './useBlendForm';
 
@@ -77,6 +78,7 @@ export function BlendForm({ record }) {
       <Deferred>
         <SectionHeader title="Pricing" detail="Prices exclude tax" />
         <PricingFields form={form} />
+        <PriceBreakdown blend={blend} />
         {!record && (
           <Button label="Start a new blend" variant="link" onPress={form.startNewBlend} />
         )}
