@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { FIXED_COLORS, PAGE_MARGIN, SPACING } from '../../constants/theme';
@@ -8,18 +8,19 @@ import { AppText } from '../AppText';
 import { PhotoBackdrop } from '../PhotoBackdrop';
 import { BackButton } from './BackButton';
 
-const MIN_HEIGHT = 216;
+const HEIGHT_PER_WINDOW_HEIGHT = 0.26;
 
 /** A full-bleed photograph with the back button and the title, for `Screen.cover`. */
 export function Cover({ photoId, overline, title }) {
   const insets = useSafeAreaInsets();
   const isLargeText = useIsLargeText();
+  const minHeight = useWindowDimensions().height * HEIGHT_PER_WINDOW_HEIGHT;
   return (
     <AlwaysDark>
       <View
         style={[
           styles.cover,
-          { minHeight: MIN_HEIGHT + insets.top, paddingTop: insets.top + SPACING.sm },
+          { minHeight: minHeight + insets.top, paddingTop: insets.top + SPACING.sm },
         ]}
       >
         <PhotoBackdrop photoId={photoId} />

@@ -12,8 +12,18 @@ const CONTACT_OPTIONS = [
 ];
 
 const CONTACT_FIELD_PROPS = {
-  email: { label: 'Email address', inputMode: 'email', autoComplete: 'email' },
-  phone: { label: 'Phone number', inputMode: 'tel', autoComplete: 'tel' },
+  email: {
+    label: 'Email address',
+    placeholder: 'name@example.com',
+    inputMode: 'email',
+    autoComplete: 'email',
+  },
+  phone: {
+    label: 'Phone number',
+    placeholder: '+1 206 555 0142',
+    inputMode: 'tel',
+    autoComplete: 'tel',
+  },
 };
 
 /** `today` is a local date. `onChange` receives the next `inputs`. */
@@ -41,6 +51,7 @@ export function ExamFields({ inputs, errorMessages, today, onChange, onPickerLay
     <>
       <TextField
         label="Name"
+        placeholder="First and last name"
         autoCapitalize="words"
         autoComplete="name"
         {...getTextProps('name')}
@@ -60,7 +71,12 @@ export function ExamFields({ inputs, errorMessages, today, onChange, onPickerLay
         errorMessage={errorMessages.contact}
       />
       <SectionHeader title="Where and when" />
-      <TextField label="City" autoCapitalize="words" {...getTextProps('city')} />
+      <TextField
+        label="City"
+        placeholder="Such as Seattle"
+        autoCapitalize="words"
+        {...getTextProps('city')}
+      />
       <DateField
         label="Earliest date"
         minimum={today}

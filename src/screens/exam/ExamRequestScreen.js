@@ -1,9 +1,7 @@
 import { useEffect, useState } from 'react';
 
-import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
-import { Card } from '../../components/Card';
 import { IconButton } from '../../components/IconButton';
 import { NotFoundScreen } from '../../components/screen/NotFoundScreen';
 import { Screen } from '../../components/screen/Screen';
@@ -17,6 +15,7 @@ import { useNowMs } from '../../hooks/useNowMs';
 import { useRecord } from '../../hooks/useRecord';
 import { useSaveAction } from '../../hooks/useSaveAction';
 import { examRequestModel } from '../../storage/models/examRequest';
+import { EmailPreview } from './EmailPreview';
 import { getDeletePrompt } from './requestDisplay';
 import { RequestStatusCard } from './RequestStatusCard';
 import { useSendRequest } from './useSendRequest';
@@ -88,11 +87,7 @@ export function ExamRequestScreen({ navigation, params: { requestId } }) {
       }
     >
       <RequestStatusCard request={request} state={state} />
-      <Card>
-        <AppText variant="small" selectable>
-          {summary}
-        </AppText>
-      </Card>
+      <EmailPreview request={request} />
     </Screen>
   );
 }

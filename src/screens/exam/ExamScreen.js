@@ -1,8 +1,7 @@
 import { useState } from 'react';
 
-import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
-import { HeroCard } from '../../components/HeroCard';
+import { IntroCard } from '../../components/IntroCard';
 import { Notice } from '../../components/Notice';
 import { SaveErrorNotice } from '../../components/SaveErrorNotice';
 import { Screen } from '../../components/screen/Screen';
@@ -73,13 +72,11 @@ export function ExamScreen({ navigation, params }) {
         </>
       }
     >
-      <HeroCard>
-        <AppText variant="title">The proctored exam</AppText>
-        <AppText variant="small" color="textMuted">
-          Show a trainer what you can do. Ask for a slot by email, and the provider confirms it with
-          you directly. Demitasse takes no payment for exams.
-        </AppText>
-      </HeroCard>
+      <IntroCard
+        icon="school-outline"
+        title="Show your skills"
+        text="Ask for a proctored exam by email, and the provider confirms it with you directly. Demitasse takes no payment for exams."
+      />
       <ExamFields
         inputs={inputs}
         errorMessages={visibleErrors}

@@ -3,8 +3,7 @@ import { usePreventRemove } from '@react-navigation/native';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
-import { HeroCard } from '../../../components/HeroCard';
-import { IconBadge } from '../../../components/IconBadge';
+import { IntroCard } from '../../../components/IntroCard';
 import { Notice } from '../../../components/Notice';
 import { ProgressBar } from '../../../components/ProgressBar';
 import { Screen } from '../../../components/screen/Screen';
@@ -21,7 +20,7 @@ import { useBackup } from './useBackup';
 const EXPORT_INTRO = {
   icon: 'archive-outline',
   title: 'Take it with you',
-  text: "There's no account and no cloud copy. A backup is one file with your records and photos, to keep somewhere safe or open on a new phone.",
+  text: "There's no cloud copy. Keep your records and photos in one file, ready for a new phone.",
 };
 
 function describeRestore(backup) {
@@ -84,15 +83,7 @@ export function BackupScreen() {
 
   return (
     <Screen title="Backup" footer={footer}>
-      <HeroCard>
-        <IconBadge name={intro.icon} />
-        <AppText variant="title" role="heading">
-          {intro.title}
-        </AppText>
-        <AppText variant="small" color="textMuted">
-          {intro.text}
-        </AppText>
-      </HeroCard>
+      <IntroCard {...intro} />
       <ContentsTable columns={columns} />
     </Screen>
   );
