@@ -1,10 +1,9 @@
-import { StyleSheet } from 'react-native';
-
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { Row } from '../../components/Row';
-import { SPACING } from '../../constants/theme';
+import { RADIUS, SPACING } from '../../constants/theme';
+import { createThemedStyles } from '../../context/theme';
 import { useTimerSelector } from '../../context/timer';
 import { formatClock } from '../../domain/time/formatClock';
 import { formatStageTarget } from '../../domain/timer/readout';
@@ -30,6 +29,7 @@ function getStageState(timer, index) {
 }
 
 function StageRow({ stage, index }) {
+  const styles = useStyles();
   const state = useTimerSelector((timer) => getStageState(timer, index));
   const { icon, iconColor, ...textProps } = APPEARANCE_BY_STATE[state];
   const targetText = formatStageTarget(stage);
@@ -37,7 +37,13 @@ function StageRow({ stage, index }) {
   const label = [stage.label, targetText, timeText, state].filter(Boolean).join(', ');
 
   return (
-    <Row accessible role="listitem" aria-label={label} gap={SPACING.md} style={styles.row}>
+    <Row
+      accessible
+      role="listitem"
+      aria-label={label}
+      gap={SPACING.md}
+      style={[styles.row, state === 'current' && styles.currentRow]}
+    >
       <Icon name={icon} color={iconColor} />
       <Row canWrap gap={0} style={styles.body}>
         <AppText {...textProps} style={styles.label}>
@@ -59,6 +65,7 @@ function StageRow({ stage, index }) {
 }
 
 export function StageList({ recipe }) {
+  const styles = useStyles();
   return (
     <Card role="list" aria-label="Stages" style={styles.card}>
       {createStages(recipe).map((stage, index) => (
@@ -68,10 +75,11 @@ export function StageList({ recipe }) {
   );
 }
 
-const styles = StyleSheet.create({
-  card: { gap: 0, paddingVertical: SPACING.sm },
-  row: { paddingVertical: SPACING.sm },
+const useStyles = createThemedStyles((colors) => ({
+  card: { gap: 0, padding: 6 },
+  row: { paddingVertical: 9, paddingHorizontal: 10, borderRadius: RADIUS.inner },
+  currentRow: { backgroundColor: colors.track },
   body: { flex: 1 },
   label: { flexGrow: 1, maxWidth: '100%', paddingRight: SPACING.sm },
   number: { fontVariant: ['tabular-nums'] },
-});
+}));

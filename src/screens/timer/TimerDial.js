@@ -76,11 +76,12 @@ export function TimerDial() {
   const progress = useRingProgress();
   const color = useTimerSelector(getRingColor);
   const isEspresso = useTimerSelector(isOpenEnded);
+  const isIdle = useTimerSelector((timer) => timer.status === 'idle');
   // Large text that does not fit inside the ring moves above and below it.
   const [isTextInside, setIsTextInside] = useState(true);
 
-  // An espresso's stage list is shorter, which leaves its ring more height.
-  const fittedSize = Math.min(width - 88, height * (isEspresso ? 0.36 : 0.32));
+  // The idle screen also holds the method picker and the recipe link, which leaves less height.
+  const fittedSize = Math.min(width - 80, height * (isIdle ? 0.33 : 0.37));
   const size = isTextInside ? clamp(fittedSize, MIN_RING_SIZE, MAX_RING_SIZE) : MIN_RING_SIZE;
   const textBlockSize = size * TEXT_BLOCK_FRACTION;
 
