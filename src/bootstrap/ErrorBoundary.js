@@ -2,6 +2,7 @@ import * as SplashScreen from 'expo-splash-screen';
 import { Component } from 'react';
 import { ScrollView } from 'react-native';
 
+import { SpillDrawing } from '../components/drawings/SpillDrawing';
 import { EmptyState } from '../components/EmptyState';
 import { PAGE_MARGIN } from '../constants/theme';
 import { createThemedStyles } from '../context/theme';
@@ -11,7 +12,7 @@ function ErrorFallback({ onRestart }) {
   return (
     <ScrollView style={styles.page} contentContainerStyle={styles.content}>
       <EmptyState
-        icon="alert"
+        drawing={<SpillDrawing />}
         title="Something spilled"
         message="Demitasse hit a problem. Everything you saved is safe."
         actionLabel="Start again"

@@ -1,24 +1,24 @@
-import { StyleSheet, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
-import { SPACING } from '../constants/theme';
+import { RADIUS, SPACING } from '../constants/theme';
+import { createThemedStyles } from '../context/theme';
 import { AppText } from './AppText';
 import { Button } from './Button';
-import { EmptyCupDrawing } from './EmptyCupDrawing';
 import { IconBadge } from './IconBadge';
 
-/** A drawing, one sentence and one action. `icon` is the badge on the drawn cup. */
-export function EmptyState({ icon, title, message, actionLabel, onAction }) {
+const DISC_SIZE_PER_WINDOW_HEIGHT = 0.26;
+
+/** A `drawing` that fills its parent, with an optional `icon` badge, one sentence and one action. */
+export function EmptyState({ drawing, icon, title, message, actionLabel, onAction }) {
+  const styles = useStyles();
+  const discSize = useWindowDimensions().height * DISC_SIZE_PER_WINDOW_HEIGHT;
   return (
     <View style={styles.container}>
-      <View aria-hidden>
-        <EmptyCupDrawing />
-        <IconBadge
-          name={icon}
-          size={48}
-          color="onPrimary"
-          background="primary"
-          style={styles.badge}
-        />
+      <View aria-hidden style={[styles.disc, { width: discSize, height: discSize }]}>
+        {drawing}
+        {icon ? (
+          <IconBadge name={icon} color="onPrimary" background="primary" style={styles.badge} />
+        ) : null}
       </View>
       <AppText variant="title" role="heading" align="center">
         {title}
@@ -33,7 +33,7 @@ export function EmptyState({ icon, title, message, actionLabel, onAction }) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles((colors) => ({
   container: {
     flexGrow: 1,
     alignItems: 'center',
@@ -41,7 +41,12 @@ const styles = StyleSheet.create({
     gap: SPACING.md,
     paddingVertical: SPACING.xxl,
   },
-  badge: { position: 'absolute', top: 14, right: 6 },
+  disc: {
+    marginBottom: SPACING.xs,
+    borderRadius: RADIUS.full,
+    backgroundColor: colors.surfaceMuted,
+  },
+  badge: { position: 'absolute', top: 0, right: -SPACING.md },
   message: { maxWidth: 300 },
   action: { marginTop: SPACING.sm, paddingHorizontal: SPACING.xxxl },
-});
+}));

@@ -1,5 +1,7 @@
 import { ActivityIndicator, View } from 'react-native';
 
+import { DemitasseDrawing } from '../components/drawings/DemitasseDrawing';
+import { SpillDrawing } from '../components/drawings/SpillDrawing';
 import { MessageScreen } from '../components/screen/MessageScreen';
 import { RouteModelsContext } from '../context/routeModels';
 import { useServices } from '../context/services';
@@ -28,7 +30,7 @@ export function ModelGuard({ models, requiredModels, children }) {
     const canRetry = getStatus(failedModel) === 'readFailed';
     return (
       <MessageScreen
-        icon="alert"
+        drawing={canRetry ? <SpillDrawing /> : <DemitasseDrawing />}
         title={canRetry ? "That didn't load" : 'Time for an update'}
         message={getLoadErrorMessage(failedModel, getStatus(failedModel))}
         actionLabel={canRetry ? 'Try again' : null}

@@ -1,12 +1,14 @@
 import { RecordList } from '../../components/RecordList';
 import { Screen } from '../../components/screen/Screen';
 import { getBeanLabel } from '../../domain/blend/blendForm';
+import { formatCount } from '../../domain/text/formatCount';
 import { blendModel } from '../../storage/models/blend';
+import { BlendDrawing } from './BlendDrawing';
 import { formatBlendSummary } from './formatBlendSummary';
 import { ShareRing } from './ShareRing';
 
 const EMPTY_STATE = {
-  icon: 'pie-chart-outline',
+  drawing: <BlendDrawing />,
   title: 'No blends yet',
   message: 'Save a blend, and reprice it in seconds when your coffee costs change.',
   actionLabel: 'Build a blend',
@@ -16,6 +18,14 @@ function formatComponents(components) {
   return components
     .map(({ bean, sharePct }, index) => `${sharePct}% ${getBeanLabel(bean, index)}`)
     .join(', ');
+}
+
+function getSummary(blends) {
+  return {
+    overline: formatCount(blends.length, 'blend'),
+    title: 'Your price list',
+    text: 'Tap one to reprice it when costs change.',
+  };
 }
 
 export function SavedBlendsScreen({ navigation }) {
@@ -33,6 +43,7 @@ export function SavedBlendsScreen({ navigation }) {
       <RecordList
         model={blendModel}
         emptyState={EMPTY_STATE}
+        getSummary={getSummary}
         getRowProps={getRowProps}
         getDeletePrompt={({ name }) => ({ title: `Delete “${name}”?` })}
       />

@@ -10,6 +10,7 @@ import { answerQuestion } from '../../domain/learning/check';
 import { formatCount } from '../../domain/text/formatCount';
 import { useCourseProgress } from '../../hooks/useCourseProgress';
 import { useSaveAction } from '../../hooks/useSaveAction';
+import { BookDrawing } from './BookDrawing';
 import { QuestionPage } from './QuestionPage';
 import { useCheck } from './useCheck';
 
@@ -77,7 +78,7 @@ export function CheckScreen({ navigation, params: { moduleId } }) {
   return (
     <MessageScreen
       barTitle={TITLE}
-      icon="book"
+      drawing={<BookDrawing />}
       title="Lessons come first"
       message={`Open ${formatCount(summary.unopenedCount, 'more lesson')} in ${summary.module.title} to take the check.`}
       actionLabel="See the lessons"

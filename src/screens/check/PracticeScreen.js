@@ -1,8 +1,10 @@
 import { useState } from 'react';
 
+import { DemitasseDrawing } from '../../components/drawings/DemitasseDrawing';
 import { MessageScreen } from '../../components/screen/MessageScreen';
 import { CHECK_LENGTH } from '../../domain/learning/check';
 import { useDuePracticeItems } from '../../hooks/useDuePracticeItems';
+import { BookDrawing } from './BookDrawing';
 import { PracticeQuestion } from './PracticeQuestion';
 
 const TITLE = 'Practice';
@@ -33,6 +35,7 @@ export function PracticeScreen({ navigation }) {
     return (
       <MessageScreen
         barTitle={TITLE}
+        drawing={<BookDrawing />}
         icon="repeat"
         title="Round done"
         message={`${scoreText}${dueItems.length} still to practice today.`}
@@ -44,6 +47,7 @@ export function PracticeScreen({ navigation }) {
   return (
     <MessageScreen
       barTitle={TITLE}
+      drawing={<DemitasseDrawing />}
       icon="checkmark"
       title="All caught up"
       message={`${scoreText}Questions you miss in a check come back here until they stick.`}

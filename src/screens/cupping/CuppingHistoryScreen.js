@@ -1,17 +1,30 @@
 import { getCuppingRowProps } from '../../components/getCuppingRowProps';
 import { RecordList } from '../../components/RecordList';
 import { Screen } from '../../components/screen/Screen';
+import { formatCuppingTotal } from '../../domain/cupping/cuppingScore';
 import { formatCount } from '../../domain/text/formatCount';
 import { useModelData } from '../../hooks/useCollection';
 import { cuppingSessionModel } from '../../storage/models/cuppingSession';
 import { reviewModel } from '../../storage/models/review';
+import { CuppingTableDrawing } from './CuppingTableDrawing';
 
 const EMPTY_STATE = {
-  icon: 'flower-outline',
+  drawing: <CuppingTableDrawing />,
   title: 'No sessions yet',
-  message: 'Score a coffee and save it. Your cuppings collect here, ready to compare.',
+  message: 'The coffees you score collect here, ready to compare.',
   actionLabel: 'Cup a coffee',
 };
+
+function getSummary(sessions) {
+  const bestSession = sessions.reduce((best, session) =>
+    session.total > best.total ? session : best
+  );
+  return {
+    overline: formatCount(sessions.length, 'session'),
+    title: `Top score ${formatCuppingTotal(bestSession.total)}`,
+    text: `${bestSession.sampleName} leads the table.`,
+  };
+}
 
 export function CuppingHistoryScreen({ navigation }) {
   const reviews = useModelData(reviewModel);
@@ -36,6 +49,7 @@ export function CuppingHistoryScreen({ navigation }) {
       <RecordList
         model={cuppingSessionModel}
         emptyState={EMPTY_STATE}
+        getSummary={getSummary}
         getRowProps={getRowProps}
         getDeletePrompt={getDeletePrompt}
       />

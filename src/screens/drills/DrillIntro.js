@@ -1,15 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
-import { HeroCard } from '../../components/HeroCard';
 import { IconButton } from '../../components/IconButton';
+import { IllustratedHero } from '../../components/IllustratedHero';
 import { ListCard } from '../../components/ListCard';
 import { ListRow } from '../../components/ListRow';
 import { Row } from '../../components/Row';
 import { Screen } from '../../components/screen/Screen';
 import { SectionHeader } from '../../components/SectionHeader';
-import { SPACING } from '../../constants/theme';
 import { findBestResult } from '../../domain/drills/results';
 import { HowTo } from './HowTo';
 import { DrillStars } from './results/DrillStars';
@@ -22,9 +20,6 @@ const RECENT_RESULT_COUNT = 3;
 function BestScore({ result }) {
   return (
     <>
-      <AppText variant="overline" color="accent">
-        Your best
-      </AppText>
       <Row canWrap>
         <AppText variant="readout">{result.score}</AppText>
         <DrillStars score={result.score} size={18} />
@@ -49,23 +44,13 @@ export function DrillIntro({ title, tool, variantKey, tagline, drawing, steps, f
       action={<IconButton icon="time-outline" label="All scores" onPress={openHistory} />}
       footer={footer}
     >
-      <HeroCard style={styles.hero}>
-        <View style={styles.heroText}>
-          {bestResult ? (
-            <BestScore result={bestResult} />
-          ) : (
-            <>
-              <AppText variant="overline" color="accent">
-                No score yet
-              </AppText>
-              <AppText variant="heading">{tagline}</AppText>
-            </>
-          )}
-        </View>
-        <View aria-hidden style={styles.drawing}>
-          {drawing}
-        </View>
-      </HeroCard>
+      <IllustratedHero overline={bestResult ? 'Your best' : 'No score yet'} drawing={drawing}>
+        {bestResult ? (
+          <BestScore result={bestResult} />
+        ) : (
+          <AppText variant="heading">{tagline}</AppText>
+        )}
+      </IllustratedHero>
       {children}
       <HowTo steps={steps} />
       {results.length > 0 && (
@@ -81,9 +66,3 @@ export function DrillIntro({ title, tool, variantKey, tagline, drawing, steps, f
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  hero: { flexDirection: 'row', alignItems: 'center' },
-  heroText: { flex: 1, gap: SPACING.xs },
-  drawing: { width: '38%', aspectRatio: 1 },
-});

@@ -1,15 +1,24 @@
 import { IconButton } from '../../components/IconButton';
-import { Notice } from '../../components/Notice';
 import { RecordList } from '../../components/RecordList';
 import { Screen } from '../../components/screen/Screen';
 import { formatShortDate } from '../../domain/dates/formatDate';
 import { hasWindowStartPassed } from '../../domain/exam/examForm';
 import { formatWindow } from '../../domain/exam/examMessage';
+import { formatCount } from '../../domain/text/formatCount';
 import { useNowMs } from '../../hooks/useNowMs';
 import { useSaveAction } from '../../hooks/useSaveAction';
 import { examRequestModel } from '../../storage/models/examRequest';
 import { getDeletePrompt, STATUS_DISPLAY } from './requestDisplay';
+import { ScoreSheetDrawing } from './ScoreSheetDrawing';
 import { useSendRequest } from './useSendRequest';
+
+function getSummary(requests) {
+  return {
+    overline: formatCount(requests.length, 'request'),
+    title: 'Your exams',
+    text: 'The provider confirms with you directly.',
+  };
+}
 
 export function ExamRequestsScreen({ navigation }) {
   const sendRequest = useSendRequest();
@@ -49,16 +58,14 @@ export function ExamRequestsScreen({ navigation }) {
     >
       <RecordList
         model={examRequestModel}
-        header={
-          <Notice message="The provider confirms with you directly. Demitasse takes no payment for exams." />
-        }
         emptyState={{
-          icon: 'ribbon',
+          drawing: <ScoreSheetDrawing />,
           title: 'No requests yet',
           message: 'When you feel ready, ask for a proctored exam with a trainer.',
           actionLabel: 'Request an exam',
           onAction: openForm,
         }}
+        getSummary={getSummary}
         getRowProps={getRowProps}
         getDeletePrompt={getDeletePrompt}
       />

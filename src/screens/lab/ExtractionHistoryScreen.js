@@ -3,15 +3,26 @@ import { Screen } from '../../components/screen/Screen';
 import { formatDateTime } from '../../domain/dates/formatDate';
 import { formatExtractionYield } from '../../domain/extraction/extractionYield';
 import { BREW_STYLES, getExtractionZone } from '../../domain/extraction/extractionZone';
+import { formatCount } from '../../domain/text/formatCount';
 import { extractionCalcModel } from '../../storage/models/extractionCalc';
 import { OutcomeBadge } from './OutcomeBadge';
+import { RefractometerDrawing } from './RefractometerDrawing';
 
 const EMPTY_STATE = {
-  icon: 'flask-outline',
+  drawing: <RefractometerDrawing />,
   title: 'No results yet',
   message: 'Save a result and it stays on the chart, so you can watch a recipe close in.',
   actionLabel: 'Measure a brew',
 };
+
+function getSummary(results) {
+  const idealCount = results.filter((result) => getExtractionZone(result).isIdeal).length;
+  return {
+    overline: formatCount(results.length, 'result'),
+    title: `${idealCount} in the ideal zone`,
+    text: 'Tap one to see it on the chart.',
+  };
+}
 
 export function ExtractionHistoryScreen({ navigation }) {
   function getRowProps(result) {
@@ -34,6 +45,7 @@ export function ExtractionHistoryScreen({ navigation }) {
       <RecordList
         model={extractionCalcModel}
         emptyState={EMPTY_STATE}
+        getSummary={getSummary}
         getRowProps={getRowProps}
         getDeletePrompt={() => ({ title: 'Delete this result?' })}
       />

@@ -1,13 +1,15 @@
 import { RecordList } from '../../components/RecordList';
 import { Screen } from '../../components/screen/Screen';
 import { formatDateTime } from '../../domain/dates/formatDate';
+import { formatCount } from '../../domain/text/formatCount';
 import { assessWater, formatPassCount } from '../../domain/water/waterAssessment';
 import { WATER_PARAMETERS } from '../../domain/water/waterParameters';
 import { waterTestModel } from '../../storage/models/waterTest';
 import { OutcomeBadge } from './OutcomeBadge';
+import { WaterTestDrawing } from './WaterTestDrawing';
 
 const EMPTY_STATE = {
-  icon: 'water-outline',
+  drawing: <WaterTestDrawing />,
   title: 'No water tests yet',
   message: 'Save a test every few weeks to see when your filter starts to tire.',
   actionLabel: 'Test your water',
@@ -17,6 +19,14 @@ function formatReadings(waterTest) {
   return WATER_PARAMETERS.filter(({ id }) => waterTest[id] !== null)
     .map(({ id, label }) => `${label}\u00a0${waterTest[id]}`)
     .join(' · ');
+}
+
+function getSummary(waterTests) {
+  return {
+    overline: formatCount(waterTests.length, 'test'),
+    title: 'Your water log',
+    text: 'Rising hardness means a tired filter.',
+  };
 }
 
 export function WaterHistoryScreen({ navigation }) {
@@ -35,6 +45,7 @@ export function WaterHistoryScreen({ navigation }) {
       <RecordList
         model={waterTestModel}
         emptyState={EMPTY_STATE}
+        getSummary={getSummary}
         getRowProps={getRowProps}
         getDeletePrompt={() => ({ title: 'Delete this water test?' })}
       />

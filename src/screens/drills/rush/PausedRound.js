@@ -4,6 +4,7 @@ import { EmptyState } from '../../../components/EmptyState';
 import { Screen } from '../../../components/screen/Screen';
 import { getQueuedTickets, getRemainingSeconds } from '../../../domain/rush/queue';
 import { formatCount } from '../../../domain/text/formatCount';
+import { TicketsDrawing } from './TicketsDrawing';
 
 function formatStatus(round) {
   const queueText = `${formatCount(getQueuedTickets(round).length, 'ticket')} waiting`;
@@ -24,7 +25,12 @@ export function PausedRound({ round, onResume, onExit }) {
         </ButtonRow>
       }
     >
-      <EmptyState icon="pause" title="Paused" message={formatStatus(round)} />
+      <EmptyState
+        drawing={<TicketsDrawing />}
+        icon="pause"
+        title="Paused"
+        message={formatStatus(round)}
+      />
     </Screen>
   );
 }

@@ -2,6 +2,7 @@ import { EmptyState } from '../../../components/EmptyState';
 import { Screen } from '../../../components/screen/Screen';
 import { ReplayFooter } from '../results/ReplayFooter';
 import { ErrorReview } from './ErrorReview';
+import { MachineDrawing } from './MachineDrawing';
 
 export function PracticeDebrief({ errors, onStartRush, onExit }) {
   return (
@@ -10,6 +11,7 @@ export function PracticeDebrief({ errors, onStartRush, onExit }) {
       footer={<ReplayFooter replayLabel="Start rush" onReplay={onStartRush} onExit={onExit} />}
     >
       <EmptyState
+        drawing={<MachineDrawing />}
         icon="checkmark"
         title="Warmed up"
         message={

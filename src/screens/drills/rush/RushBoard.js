@@ -8,6 +8,7 @@ import { getActiveTicket } from '../../../domain/rush/queue';
 import { getStreakLength } from '../../../domain/rush/score';
 import { useIsCompact } from '../useIsCompact';
 import { AttemptErrors } from './AttemptErrors';
+import { MachineDrawing } from './MachineDrawing';
 import { RoundHeader } from './RoundHeader';
 import { RoundTally } from './RoundTally';
 import { StepList } from './StepList';
@@ -18,6 +19,7 @@ function ClearQueue({ attempts }) {
   return (
     <ScrollView contentContainerStyle={PAGE_CONTENT_STYLE}>
       <EmptyState
+        drawing={<MachineDrawing />}
         icon="checkmark"
         title="Queue clear"
         message={streakLength > 1 ? `${streakLength} clean in a row. Stay ready.` : 'Stay ready.'}
@@ -62,6 +64,7 @@ export function RushBoard({ round, dispatch }) {
         <StepList
           key={ticket.number}
           ticketNumber={ticket.number}
+          drinkId={ticket.drinkId}
           stepIds={ticket.stepIds}
           isCompact={isCompact}
           dispatch={dispatch}

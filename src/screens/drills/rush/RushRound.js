@@ -5,6 +5,7 @@ import { createRound, MAX_BACKGROUND_MS, reduceRound } from '../../../domain/rus
 import { scoreRound, summarizeRound } from '../../../domain/rush/score';
 import { DrillDebrief } from '../results/DrillDebrief';
 import { useDrillState } from '../useDrillState';
+import { MachineDrawing } from './MachineDrawing';
 import { PausedRound } from './PausedRound';
 import { PracticeDebrief } from './PracticeDebrief';
 import { RushBoard } from './RushBoard';
@@ -37,6 +38,7 @@ export function RushRound({ isPractice, onStartRush, onExit }) {
     return (
       <MessageScreen
         barTitle="Rush simulator"
+        drawing={<MachineDrawing />}
         icon="walk"
         title="The queue went home"
         message={`You were away for more than ${MAX_BACKGROUND_MS / 1000} seconds, so this round ended without a score.`}

@@ -6,13 +6,21 @@ import { useSharedValue } from 'react-native-reanimated';
 import { AppText } from '../../../components/AppText';
 import { PAGE_MARGIN, SPACING, TOUCH_TARGET_SIZE } from '../../../constants/theme';
 import { clamp } from '../../../domain/numbers/clamp';
+import { DrinkDrawing } from './DrinkDrawing';
 import { StepCard } from './StepCard';
 
 const MAX_SLOT_HEIGHT = 64;
+const MIN_DRAWING_HEIGHT = 160;
 const LABEL_PADDING = 2 * SPACING.md;
 
 /** The sortable cards of one ticket. It is memoized so that the clock does not render it. */
-export const StepList = memo(function StepList({ ticketNumber, stepIds, isCompact, dispatch }) {
+export const StepList = memo(function StepList({
+  ticketNumber,
+  drinkId,
+  stepIds,
+  isCompact,
+  dispatch,
+}) {
   const [viewportHeight, setViewportHeight] = useState(Infinity);
   const [labelHeight, setLabelHeight] = useState(0);
   // The order on screen, which changes on the UI thread during a drag and is committed on release.
@@ -33,6 +41,8 @@ export const StepList = memo(function StepList({ ticketNumber, stepIds, isCompac
     labelHeight + LABEL_PADDING
   );
   const isScrollable = slotHeight > fittedHeight;
+  const spareHeight = viewportHeight - slotHeight * stepIds.length;
+  const isDrawingVisible = Number.isFinite(spareHeight) && spareHeight >= MIN_DRAWING_HEIGHT;
 
   return (
     <ScrollView
@@ -63,6 +73,11 @@ export const StepList = memo(function StepList({ ticketNumber, stepIds, isCompac
           ))}
         </View>
       </View>
+      {isDrawingVisible && (
+        <View aria-hidden style={[styles.drawing, { height: spareHeight }]}>
+          <DrinkDrawing drinkId={drinkId} />
+        </View>
+      )}
     </ScrollView>
   );
 });
@@ -70,6 +85,7 @@ export const StepList = memo(function StepList({ ticketNumber, stepIds, isCompac
 const styles = StyleSheet.create({
   viewport: { flex: 1 },
   slots: { marginHorizontal: PAGE_MARGIN },
+  drawing: { width: '62%', alignSelf: 'center' },
   // The numbers belong to the slots: resting cards slide under them and the dragged card over them.
   numbers: {
     position: 'absolute',

@@ -20,7 +20,7 @@ function Ticket({ transform, fill }) {
 /** Three order tickets on a rail. It fills its parent. */
 export function TicketsDrawing() {
   return (
-    <Svg width="100%" height="100%" viewBox="0 0 120 120">
+    <Svg width="100%" height="100%" viewBox="-16 -20 152 152">
       <Ticket transform="translate(12 15) rotate(7)" fill={MATERIALS.porcelainEdge} />
       <Ticket transform="translate(60 20) rotate(-7)" fill={MATERIALS.porcelainEdge} />
       <Ticket transform="translate(32.4 18) scale(1.15)" fill={MATERIALS.porcelain} />

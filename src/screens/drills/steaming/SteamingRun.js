@@ -4,6 +4,7 @@ import { createRun, getPendingMarkId, reduceRun } from '../../../domain/steaming
 import { scoreRun } from '../../../domain/steaming/score';
 import { DrillDebrief } from '../results/DrillDebrief';
 import { useDrillState } from '../useDrillState';
+import { IdleJugDrawing } from './IdleJugDrawing';
 import { SteamingBoard } from './SteamingBoard';
 
 function getRenderKey(run) {
@@ -25,6 +26,7 @@ export function SteamingRun({ settings, onReplay, onExit }) {
     return (
       <MessageScreen
         barTitle="Steaming trainer"
+        drawing={<IdleJugDrawing />}
         icon="hand-left"
         title="Milk doesn't wait"
         message="You stepped away mid-jug, so that one wasn't scored."

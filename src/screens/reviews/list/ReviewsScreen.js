@@ -10,6 +10,7 @@ import { createListRows } from '../../../domain/reviews/listRows';
 import { useModelData } from '../../../hooks/useCollection';
 import { reviewModel } from '../../../storage/models/review';
 import { DraftCards } from './DraftCards';
+import { LatteDrawing } from './LatteDrawing';
 import { ReviewRow } from './ReviewRow';
 
 // Enough rows without photos to fill the tallest phone.
@@ -47,6 +48,7 @@ export function ReviewsScreen({ navigation }) {
         }
         ListEmptyComponent={
           <EmptyState
+            drawing={<LatteDrawing />}
             icon="star"
             title="No reviews yet"
             message="Rate the coffees you drink out, and remember the best ones."

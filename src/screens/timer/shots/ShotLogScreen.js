@@ -5,6 +5,7 @@ import { selectMethod } from '../../../domain/timer/timer';
 import { useModelData } from '../../../hooks/useCollection';
 import { shotRecordModel } from '../../../storage/models/shotRecord';
 import { ShotChart } from './ShotChart';
+import { ShotDrawing } from './ShotDrawing';
 import { getShotRowProps } from './shotRow';
 
 export function ShotLogScreen({ navigation }) {
@@ -29,7 +30,7 @@ export function ShotLogScreen({ navigation }) {
         })}
         getDeletePrompt={() => ({ title: 'Delete this shot?' })}
         emptyState={{
-          icon: 'stats-chart',
+          drawing: <ShotDrawing />,
           title: 'No shots yet',
           message: 'Time an espresso, say how it tastes and get one change to try next.',
           actionLabel: 'Time a shot',
