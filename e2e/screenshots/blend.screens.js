@@ -25,6 +25,12 @@ defineScreens([
     },
   },
   {
+    name: 'blend-breakdown',
+    ...SAVED_BLEND,
+    getTarget: (page) => page.getByText('Where the price goes').locator('..'),
+  },
+  { name: 'blend-list-empty', ...NEW_BLEND, prepare: (page) => press(page, 'Saved blends') },
+  {
     name: 'blend-list',
     ...NEW_BLEND,
     scenario: 'courseInProgress',

@@ -21,6 +21,7 @@ defineScreens([
   { name: 'lab-invalid', ...EMPTY_LAB, prepare: enterBrew('135', '1250.5', '20') },
   { name: 'lab-espresso', ...USED_LAB, path: '/tools/lab?extractionId=extraction-1' },
   { name: 'lab-history', ...USED_LAB, prepare: (page) => press(page, 'History') },
+  { name: 'lab-history-empty', ...EMPTY_LAB, prepare: (page) => press(page, 'History') },
   { name: 'lab-water-empty', ...EMPTY_LAB, prepare: openWater },
   {
     name: 'lab-water',
