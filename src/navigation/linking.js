@@ -28,4 +28,6 @@ export const linking = {
     },
   },
   getStateFromPath: getStateWithTab,
+  // Without an action, a link replaces the stack, so an open form asks before it loses its changes.
+  getActionFromState: () => undefined,
 };

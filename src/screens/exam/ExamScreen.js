@@ -4,6 +4,7 @@ import { Button } from '../../components/Button';
 import { IntroCard } from '../../components/IntroCard';
 import { Notice } from '../../components/Notice';
 import { SaveErrorNotice } from '../../components/SaveErrorNotice';
+import { NotFoundScreen } from '../../components/screen/NotFoundScreen';
 import { Screen } from '../../components/screen/Screen';
 import { toLocalDate } from '../../domain/dates/localDate';
 import {
@@ -23,8 +24,7 @@ import { examRequestModel } from '../../storage/models/examRequest';
 import { ExamFields } from './ExamFields';
 import { useSendRequest } from './useSendRequest';
 
-/** The form for a new request, or for the draft `params.requestId`. */
-export function ExamScreen({ navigation, params }) {
+function ExamForm({ navigation, params }) {
   const collection = useCollection(examRequestModel);
   const requests = useModelData(examRequestModel);
   const certificate = useModelData(certificateModel);
@@ -87,4 +87,11 @@ export function ExamScreen({ navigation, params }) {
       />
     </Screen>
   );
+}
+
+/** The form for a new request, or for the draft `params.requestId`. */
+export function ExamScreen({ navigation, params }) {
+  const requests = useModelData(examRequestModel);
+  const isUnknown = params.requestId && !requests.some(({ id }) => id === params.requestId);
+  return isUnknown ? <NotFoundScreen /> : <ExamForm navigation={navigation} params={params} />;
 }
