@@ -1,10 +1,6 @@
 import { createTestBilling } from '../../test/billing/createTestBilling';
 import { createScriptedAppStore, createTransaction } from '../../test/billing/scriptedAppStore';
 
-jest.mock('expo-network', () => ({
-  getNetworkStateAsync: jest.fn(async () => ({ isInternetReachable: true })),
-}));
-
 const EXPIRED_TRANSACTION = createTransaction({ expiresAtMs: Date.parse('2027-02-28T12:00:00Z') });
 
 /** Creates a status that the App Store signed one day after EXPIRED_TRANSACTION expired. */

@@ -9,10 +9,6 @@ import {
 } from '../../test/billing/scriptedPlayStore';
 import { BillingError, PLANS } from './billing';
 
-jest.mock('expo-network', () => ({
-  getNetworkStateAsync: jest.fn(async () => ({ isInternetReachable: true })),
-}));
-
 const NOT_SUBSCRIBED = { pro: false, plan: null, expiresAt: null };
 const ISO_TIMESTAMP = expect.stringMatching(/^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d\.\d{3}Z$/);
 

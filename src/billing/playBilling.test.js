@@ -7,10 +7,6 @@ import {
 } from '../../test/billing/scriptedPlayStore';
 import { getProductId } from './plans';
 
-jest.mock('expo-network', () => ({
-  getNetworkStateAsync: jest.fn(async () => ({ isInternetReachable: true })),
-}));
-
 const NO_PURCHASES = { purchases: [] };
 
 function setUpBilling(storeState) {

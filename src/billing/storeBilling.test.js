@@ -4,10 +4,6 @@ import { createTestBilling } from '../../test/billing/createTestBilling';
 import { createScriptedAppStore } from '../../test/billing/scriptedAppStore';
 import { createScriptedPlayStore } from '../../test/billing/scriptedPlayStore';
 
-jest.mock('expo-network', () => ({
-  getNetworkStateAsync: jest.fn(async () => ({ isInternetReachable: true })),
-}));
-
 const FUNCTION_NAMES = ['getProducts', 'purchase', 'restore', 'getEntitlement'];
 
 describe.each([

@@ -27,11 +27,11 @@ test('recovers from a render error', async () => {
 });
 
 test('offers a retry after a failed read, instead of an empty course', async () => {
-  const allowReads = failReads('lessonProgress');
+  const restoreReads = failReads('lessonProgress');
   await renderApp({ data: createData() });
   expect(screen.queryByText('Start with Coffee Origins')).toBeNull();
 
-  allowReads();
+  restoreReads();
   await press('Try again');
 
   expect(queryProgress()).toBeOnTheScreen();

@@ -69,7 +69,7 @@ test.each([0, 1, 2, 3, 4, 5, 6])(
   async (writeIndex) => {
     const storage = createStorage();
     await storage.getCollection(noteModel).saveRecord({ id: 'old' });
-    const allowWrites = failWritesFrom(writeIndex);
+    const restoreWrites = failWritesFrom(writeIndex);
     const newData = [{ id: 'new' }];
     await storage
       .replaceModels(
@@ -79,7 +79,7 @@ test.each([0, 1, 2, 3, 4, 5, 6])(
         ])
       )
       .catch(() => {});
-    allowWrites();
+    restoreWrites();
 
     const restartedStorage = createStorage();
     await restartedStorage.loadModels([noteModel, tagModel]);
