@@ -51,7 +51,9 @@ test('removes its event listener when the billing flow throws', async () => {
   const { store, client } = setUpClient();
   store.launchBillingFlowAsync.mockRejectedValue(new Error('MissingActivity'));
 
-  await expect(client.launchPurchase('product-id', 'offer-token')).rejects.toThrow();
+  await expect(client.launchPurchase('product-id', 'offer-token')).rejects.toThrow(
+    'MissingActivity'
+  );
 
   expect(store.getListenerCount()).toBe(0);
 });

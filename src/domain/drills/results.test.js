@@ -73,6 +73,9 @@ describe('pruneResults', () => {
   test("keeps each drill's best beyond the latest 200", () => {
     const bestResults = [createRushResult(1, 99), createSteamingResult(2, 30, 'latte')];
 
-    expect(pruneResults([...bestResults, ...latestResults])).toHaveLength(202);
+    expect(pruneResults([...bestResults, ...latestResults])).toEqual([
+      ...bestResults,
+      ...latestResults,
+    ]);
   });
 });

@@ -9,21 +9,28 @@ const NOW_MS = new Date(2027, 2, 2, 23, 59).getTime();
 const INPUTS = { ...createDefaultInputs('Ana', NOW_MS), email: 'ana@example.com', city: 'Leeds' };
 
 const readValues = (overrides) => readExamInputs({ ...INPUTS, ...overrides }, NOW_MS).values;
+const readErrors = (overrides) => readExamInputs({ ...INPUTS, ...overrides }, NOW_MS).errorMessages;
 
 test('proposes a window from one to three weeks ahead', () => {
   expect(INPUTS).toMatchObject({ windowFrom: '2027-03-09', windowTo: '2027-03-23' });
 });
 
 test('accepts a window of today only', () => {
-  expect(readValues({ windowFrom: '2027-03-02', windowTo: '2027-03-02' })).not.toBeNull();
+  const dates = { windowFrom: '2027-03-02', windowTo: '2027-03-02' };
+
+  expect(readValues(dates)).toMatchObject(dates);
 });
 
 test('rejects a window that starts yesterday', () => {
   expect(readValues({ windowFrom: '2027-03-01' })).toBeNull();
+  expect(readErrors({ windowFrom: '2027-03-01' }).windowFrom).toBe('Choose today or a later date.');
 });
 
 test('rejects a window that ends before it starts', () => {
   expect(readValues({ windowTo: '2027-03-08' })).toBeNull();
+  expect(readErrors({ windowTo: '2027-03-08' }).windowTo).toBe(
+    'Choose a date on or after the earliest date.'
+  );
 });
 
 test('moves the last date when the first date passes it', () => {

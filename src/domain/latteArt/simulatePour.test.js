@@ -36,7 +36,9 @@ describe.each(PATTERNS)('$name', ({ moves, layerCount }) => {
 test('stacks each tulip layer nearer to the jug than the previous one', () => {
   const [first, second, third, fourth] = simulatePour(TULIP_MOVES).at(-1).layers.map(getMaxY);
 
-  expect([first > second, second > third, third > fourth]).toEqual([true, true, true]);
+  expect(first).toBeGreaterThan(second);
+  expect(second).toBeGreaterThan(third);
+  expect(third).toBeGreaterThan(fourth);
 });
 
 test('draws the neck of the swan only after the wing is cut', () => {

@@ -23,7 +23,8 @@ test.each([
 ])('after correct answers on days %j, is next due on day %d', (days, dueDay) => {
   const items = answerCorrectly(days);
 
-  expect([isDue(items, dueDay - 1), isDue(items, dueDay)]).toEqual([false, true]);
+  expect(isDue(items, dueDay - 1)).toBe(false);
+  expect(isDue(items, dueDay)).toBe(true);
 });
 
 test('retires a question after the fourth correct answer', () => {
