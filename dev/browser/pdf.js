@@ -1,11 +1,12 @@
 import { Asset } from 'expo-asset';
 
+import { encodeBase64 } from './encodeBase64';
+
 /** A browser cannot write a PDF, so the "file" is its HTML, which the browser can print. */
 export const pdf = {
   async readAssetBase64(assetModule) {
     const response = await fetch(Asset.fromModule(assetModule).uri);
-    const bytes = new Uint8Array(await response.arrayBuffer());
-    return btoa(Array.from(bytes, (byte) => String.fromCharCode(byte)).join(''));
+    return encodeBase64(new Uint8Array(await response.arrayBuffer()));
   },
 
   async createFile({ html }) {

@@ -2,6 +2,7 @@ import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 
 import { createId } from '../../src/storage/createId';
+import { encodeBase64 } from './encodeBase64';
 
 // Photos share localStorage's 5 MB with the app's records, so they are smaller than on a phone.
 const WIDTH_PX = 720;
@@ -45,8 +46,7 @@ export const photos = {
   },
 
   async writePhoto(fileName, bytes) {
-    const binaryText = Array.from(bytes, (byte) => String.fromCharCode(byte)).join('');
-    setPhotoUri(fileName, `data:image/jpeg;base64,${btoa(binaryText)}`);
+    setPhotoUri(fileName, `data:image/jpeg;base64,${encodeBase64(bytes)}`);
   },
 
   deletePhotos(fileNames) {
