@@ -39,6 +39,9 @@ function createPlayStoreInMode(mode) {
   return createTestBilling('android', store);
 }
 
+// The scripted Play store reports the outcome of a purchase from a timer.
+beforeEach(() => jest.useRealTimers());
+
 describe.each([
   ['the fake', (mode) => createFakeBilling({ mode })],
   ['the App Store adapter', createAppStoreInMode],

@@ -14,6 +14,9 @@ function setUpBilling(storeState) {
   return { store, billing: createTestBilling('android', store) };
 }
 
+// The scripted Play store reports the outcome of a purchase from a timer.
+beforeEach(() => jest.useRealTimers());
+
 describe('entitlement', () => {
   test.each([
     ['monthly', '2027-04-01T12:00:00.000Z'],
