@@ -128,7 +128,7 @@ export const OFF_TOPIC_PHRASES = [
   'health effect',
   'health risk',
   'heart rate',
-  'history of',
+  'history of coffee',
   'human body',
   'ice cream',
   'long term effect',
