@@ -1,13 +1,9 @@
 import { ActivityIndicator, View } from 'react-native';
 
-import { DemitasseDrawing } from '../components/drawings/DemitasseDrawing';
-import { SpillDrawing } from '../components/drawings/SpillDrawing';
-import { MessageScreen } from '../components/screen/MessageScreen';
 import { RouteModelsContext } from '../context/routeModels';
 import { useServices } from '../context/services';
 import { createThemedStyles, useTheme } from '../context/theme';
 import { useModelStatuses } from '../hooks/useModelStatuses';
-import { getLoadErrorMessage } from '../storage/errorMessages';
 
 /** Loads `models` before `children` render, so a failed read never looks like an empty list. */
 export function ModelGuard({ models, requiredModels, children }) {
@@ -27,14 +23,13 @@ export function ModelGuard({ models, requiredModels, children }) {
   const getStatus = (model) => statuses[models.indexOf(model)];
   const failedModel = requiredModels.find((model) => getStatus(model) !== 'ready');
   if (failedModel) {
-    const canRetry = getStatus(failedModel) === 'readFailed';
+    // Required here to keep its drawings out of startup.
+    const { LoadFailureScreen } = require('./LoadFailureScreen');
     return (
-      <MessageScreen
-        drawing={canRetry ? <SpillDrawing /> : <DemitasseDrawing />}
-        title={canRetry ? "That didn't load" : 'Time for an update'}
-        message={getLoadErrorMessage(failedModel, getStatus(failedModel))}
-        actionLabel={canRetry ? 'Try again' : null}
-        onAction={() => storage.loadModels(models)}
+      <LoadFailureScreen
+        model={failedModel}
+        status={getStatus(failedModel)}
+        onRetry={() => storage.loadModels(models)}
       />
     );
   }
