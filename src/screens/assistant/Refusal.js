@@ -1,7 +1,10 @@
+import { StyleSheet } from 'react-native';
+
 import { AppText } from '../../components/AppText';
 import { Chip } from '../../components/Chip';
 import { IconBadge } from '../../components/IconBadge';
 import { Row } from '../../components/Row';
+import { SPACING } from '../../constants/theme';
 import { ReplyBubble } from './Bubbles';
 import { COVERED_TOPICS } from './suggestions';
 
@@ -11,10 +14,12 @@ export function Refusal({ onAsk }) {
   return (
     <>
       <ReplyBubble>
-        <IconBadge name="book-outline" />
-        <AppText variant="heading" role="heading">
-          {REFUSAL_TITLE}
-        </AppText>
+        <Row gap={SPACING.md}>
+          <IconBadge name="book-outline" />
+          <AppText variant="heading" role="heading" style={styles.title}>
+            {REFUSAL_TITLE}
+          </AppText>
+        </Row>
         <AppText color="textMuted">
           No lesson answers that, and a guess could steer you wrong. Try other words, or pick a
           topic below.
@@ -31,3 +36,7 @@ export function Refusal({ onAsk }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  title: { flexShrink: 1 },
+});

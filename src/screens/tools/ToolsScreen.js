@@ -68,7 +68,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     width: '45%',
     minHeight: 128,
-    justifyContent: 'space-between',
+    gap: SPACING.lg,
     padding: 14,
     borderRadius: RADIUS.card,
   },
