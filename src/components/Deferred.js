@@ -1,8 +1,8 @@
 import { useDeferredValue } from 'react';
 
 /**
- * For content below the fold. The first frame shows `fallback`, and `children` render after it in
- * an interruptible pass, so the screen appears and takes touches sooner.
+ * For content that is below the fold or slow to build. The first frame shows `fallback`, and
+ * `children` render after it in an interruptible pass, so the screen responds sooner.
  */
 export function Deferred({ fallback = null, children }) {
   const isReady = useDeferredValue(true, false);

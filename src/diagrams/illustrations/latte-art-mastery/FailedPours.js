@@ -1,6 +1,7 @@
 import { memo, useState } from 'react';
 import { Circle, G, Path } from 'react-native-svg';
 
+import { Deferred } from '../../../components/Deferred';
 import { MATERIALS } from '../../../constants/materials';
 import { useTheme } from '../../../context/theme';
 import { HEART_MOVES, TULIP_MOVES } from '../../../domain/latteArt/pourMoves';
@@ -89,15 +90,19 @@ const FAULTS = [
   height: CELL.height,
 }));
 
+/** Simulates the pour. Six of these take several frames, so they render after the cups. */
+function FaultPattern({ fault }) {
+  if (!fault.moves) return <TexturedTulip foamDepthCm={fault.foamDepthCm} />;
+  return <FoamPattern layers={getVariedLayers(fault.moves, fault.variation)} edgeWidth={2.5} />;
+}
+
 const FaultCup = memo(function FaultCup({ fault }) {
   return (
     <CupTop hasSaucer={false} transform="rotate(-45)">
       <G transform={`rotate(45) ${fault.transform ?? ''}`.trim()}>
-        {fault.moves ? (
-          <FoamPattern layers={getVariedLayers(fault.moves, fault.variation)} edgeWidth={2.5} />
-        ) : (
-          <TexturedTulip foamDepthCm={fault.foamDepthCm} />
-        )}
+        <Deferred>
+          <FaultPattern fault={fault} />
+        </Deferred>
         {fault.isPitted ? (
           <Path
             d={PITS_PATH}
