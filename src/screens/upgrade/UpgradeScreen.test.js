@@ -133,7 +133,7 @@ describe('when Pro lapses in the background', () => {
   });
 
   test('lets an open tool save its result', async () => {
-    await lapseWhileOn('/tools/lab');
+    await renderAndExpirePro('/tools/lab');
     await typeText('TDS', '1.35');
     await typeText('Beverage', '300');
     await typeText('Dose', '20');
@@ -144,7 +144,7 @@ describe('when Pro lapses in the background', () => {
   });
 
   test('locks a tool once it is closed', async () => {
-    await lapseWhileOn('/tools/lab');
+    await renderAndExpirePro('/tools/lab');
     await press('Go back');
 
     await press(/Extraction lab/);
