@@ -8,6 +8,8 @@ test('acceptance check 9, cupping save: seven sliders dragged to 8 total 86 afte
   await openApp(page, { path: '/tools/cupping' });
   await typeText(page, 'Sample name', 'Huila washed');
 
+  // The lower sliders mount after the first frame, and `all` does not wait for them.
+  await expect(page.getByRole('slider')).toHaveCount(7);
   for (const slider of await page.getByRole('slider').all()) await dragSlider(page, slider, 0.5);
   await press(page, 'Save');
   await page.getByRole('button', { name: 'Saved' }).waitFor();
