@@ -3,8 +3,12 @@ import { openIndex } from '../domain/assistant/openIndex';
 
 let index;
 
-/** Answers `question` from the lessons, loading their index on the first call. */
-export function askAssistant(question) {
+/** Returns the index of the lessons, which the first call loads. */
+export function loadAssistantIndex() {
   index ??= openIndex(require('./generated/assistantIndex.json'));
-  return answerQuestion(question, index);
+  return index;
+}
+
+export function askAssistant(question) {
+  return answerQuestion(question, loadAssistantIndex());
 }

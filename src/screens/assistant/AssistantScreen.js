@@ -1,20 +1,28 @@
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { AccessibilityInfo, Keyboard } from 'react-native';
 
 import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/screen/Screen';
 import { TabHeader } from '../../components/screen/TabHeader';
-import { askAssistant } from '../../curriculum/assistant';
+import { askAssistant, loadAssistantIndex } from '../../curriculum/assistant';
 import { Answer } from './Answer';
 import { QuestionBubble } from './Bubbles';
 import { QuestionInput } from './QuestionInput';
 import { Refusal, REFUSAL_TITLE } from './Refusal';
 import { Welcome } from './Welcome';
 
+// After the tab has drawn, and before the user can have read a suggestion or typed a question.
+const INDEX_LOAD_DELAY_MS = 150;
+
 export function AssistantScreen() {
   const scrollRef = useRef(null);
   // Only the latest exchange exists, and only in memory: questions are never stored.
   const [exchange, setExchange] = useState(null);
+
+  useEffect(() => {
+    const timeoutId = setTimeout(loadAssistantIndex, INDEX_LOAD_DELAY_MS);
+    return () => clearTimeout(timeoutId);
+  }, []);
 
   function askQuestion(question) {
     const answer = askAssistant(question);
