@@ -1,7 +1,7 @@
 import { Notice } from './Notice';
 
 /**
- * Shows the error of a `useSaveAction` result. The button that failed is its retry; a save that no
+ * Shows the error of a `useAsyncAction` result. The button that failed is its retry; a save that no
  * button started needs `retryLabel`, which adds one.
  */
 export function SaveErrorNotice({ action, retryLabel }) {

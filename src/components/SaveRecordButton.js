@@ -7,7 +7,7 @@ export function SaveRecordButton({ form, label = 'Save', isValid, ...props }) {
       label={form.isSaved ? 'Saved' : label}
       icon={form.isSaved ? 'checkmark' : undefined}
       disabled={form.isSaved || !isValid}
-      isLoading={form.saveAction.isSaving}
+      isLoading={form.saveAction.isPending}
       {...props}
     />
   );

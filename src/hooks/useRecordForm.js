@@ -5,7 +5,7 @@ import { useDialogs } from '../context/dialogs';
 import { areInputsEqual } from '../domain/forms/areInputsEqual';
 import { createId } from '../storage/createId';
 import { useCollection, useModelData } from './useCollection';
-import { useSaveAction } from './useSaveAction';
+import { useAsyncAction } from './useAsyncAction';
 import { useToolInputs } from './useToolInputs';
 import { useUnsavedChangesGuard } from './useUnsavedChangesGuard';
 
@@ -47,7 +47,7 @@ export function useRecordForm({
     isSingleUseDraft ? resetDraft : undefined
   );
 
-  const saveAction = useSaveAction(async (fields) => {
+  const saveAction = useAsyncAction(async (fields) => {
     const nextRecord = { id: record?.id ?? createId(), ...fields };
     await collection.saveRecord(nextRecord);
     setLastSave({ id: nextRecord.id, inputs: isSingleUseDraft ? draft.defaultInputs : inputs });

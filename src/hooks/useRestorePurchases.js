@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { getBillingErrorMessage } from '../billing/messages';
 import { useDialogs } from '../context/dialogs';
 import { useServices } from '../context/services';
-import { useSaveAction } from './useSaveAction';
+import { useAsyncAction } from './useAsyncAction';
 
 /** Returns `{ restore, isRestoring, message }`, where `message` explains a restore that changed nothing. */
 export function useRestorePurchases() {
@@ -11,7 +11,7 @@ export function useRestorePurchases() {
   const { showToast } = useDialogs();
   const [isEmpty, setIsEmpty] = useState(false);
 
-  const action = useSaveAction(async () => {
+  const action = useAsyncAction(async () => {
     setIsEmpty(false);
     const { pro } = await entitlementStore.restore();
     if (pro) showToast('Pro restored');
@@ -20,7 +20,7 @@ export function useRestorePurchases() {
 
   return {
     restore: () => action.run(),
-    isRestoring: action.isSaving,
+    isRestoring: action.isPending,
     message: isEmpty
       ? 'Nothing to restore. This store account has no active subscription.'
       : action.errorMessage,

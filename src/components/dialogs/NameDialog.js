@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { Keyboard } from 'react-native';
 
 import { readName } from '../../domain/text/readText';
-import { useSaveAction } from '../../hooks/useSaveAction';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { Button } from '../Button';
 import { SaveErrorNotice } from '../SaveErrorNotice';
 import { TextField } from '../TextField';
@@ -13,7 +13,7 @@ export function NameDialog({ title, label, initialName = '', onSave, onClose }) 
   const name = readName(text);
   const canSave = name.value !== null;
   const dismissDialog = () => onClose(null);
-  const saveAction = useSaveAction(async () => {
+  const saveAction = useAsyncAction(async () => {
     await onSave(name.value);
     onClose(true);
   });
@@ -39,7 +39,7 @@ export function NameDialog({ title, label, initialName = '', onSave, onClose }) 
       <Button
         label="Save"
         disabled={!canSave}
-        isLoading={saveAction.isSaving}
+        isLoading={saveAction.isPending}
         onPress={() => saveAction.run()}
       />
       <Button label="Cancel" variant="secondary" onPress={dismissDialog} />

@@ -4,12 +4,12 @@ import { useStore } from 'zustand';
 
 import { RouteModelsContext } from '../../context/routeModels';
 import { useCollection } from '../../hooks/useCollection';
-import { useSaveAction } from '../../hooks/useSaveAction';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { getLoadErrorMessage } from '../../storage/errorMessages';
 import { Notice } from '../Notice';
 
 function DamageNotice({ collection }) {
-  const acknowledgeAction = useSaveAction(collection.acknowledgeDamage);
+  const acknowledgeAction = useAsyncAction(collection.acknowledgeDamage);
   const message = `Part of ${collection.model.label} couldn't be read. We kept everything else, and set a copy of the original aside on this phone.`;
   return (
     <Notice

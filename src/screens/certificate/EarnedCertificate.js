@@ -54,15 +54,15 @@ export function EarnedCertificate({ storedCertificate, completedAt }) {
           label="Print"
           icon="print-outline"
           variant="secondary"
-          disabled={!isValid || shareAction.isSaving}
-          isLoading={printAction.isSaving}
+          disabled={!isValid || shareAction.isPending}
+          isLoading={printAction.isPending}
           onPress={() => printAction.run()}
         />
         <Button
           label="Share PDF"
           icon="share-outline"
-          disabled={!isValid || printAction.isSaving}
-          isLoading={shareAction.isSaving}
+          disabled={!isValid || printAction.isPending}
+          isLoading={shareAction.isPending}
           onPress={() => shareAction.run()}
         />
       </ButtonRow>

@@ -3,7 +3,7 @@ import { useServices } from '../../context/services';
 import { MODULES } from '../../curriculum/outline';
 import { createCertificateHtml, PAGE_SIZE } from '../../domain/certificate/certificateHtml';
 import { useCollection } from '../../hooks/useCollection';
-import { useSaveAction } from '../../hooks/useSaveAction';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { certificateModel } from '../../storage/models/certificate';
 
 const SHARE_OPTIONS = {
@@ -40,11 +40,11 @@ export function useCertificateExport(certificate) {
   }
 
   return {
-    shareAction: useSaveAction(
+    shareAction: useAsyncAction(
       async () => share.shareFile(await createPdf(), SHARE_OPTIONS),
       getErrorMessage
     ),
-    printAction: useSaveAction(
+    printAction: useAsyncAction(
       async () => pdf.printLandscapeFile(await createPdf()),
       getErrorMessage
     ),

@@ -9,7 +9,7 @@ import { getQuestion } from '../../curriculum/questions';
 import { answerQuestion } from '../../domain/learning/check';
 import { formatCount } from '../../domain/text/formatCount';
 import { useCourseProgress } from '../../hooks/useCourseProgress';
-import { useSaveAction } from '../../hooks/useSaveAction';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { BookDrawing } from './BookDrawing';
 import { QuestionPage } from './QuestionPage';
 import { useCheck } from './useCheck';
@@ -19,7 +19,7 @@ const TITLE = 'Knowledge check';
 function CheckPages({ moduleId, navigation }) {
   const { haptics } = useServices();
   const { draft, setDraft, isDraftStored, submitCheck } = useCheck(moduleId);
-  const submitAction = useSaveAction(async () => {
+  const submitAction = useAsyncAction(async () => {
     const attempt = await submitCheck();
     haptics.playNotification(attempt.passed ? 'success' : 'warning');
     navigation.replace('CheckResult', { attemptId: attempt.id });
@@ -43,7 +43,7 @@ function CheckPages({ moduleId, navigation }) {
         <Button
           label={isLastPage ? 'Submit' : 'Next'}
           disabled={answer === null}
-          isLoading={submitAction.isSaving}
+          isLoading={submitAction.isPending}
           onPress={() => (isLastPage ? submitAction.run() : goToPage(pageIndex + 1))}
         />
       </ButtonRow>

@@ -11,7 +11,7 @@ import { shuffleOptions } from '../../domain/learning/check';
 import { getNextIntervalDays, recordPracticeAnswer } from '../../domain/learning/practice';
 import { bindUnits } from '../../domain/text/bindUnits';
 import { useCollection } from '../../hooks/useCollection';
-import { useSaveAction } from '../../hooks/useSaveAction';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { practiceItemModel } from '../../storage/models/practiceItem';
 import { LessonLink } from './LessonLink';
 import { QuestionPage } from './QuestionPage';
@@ -31,7 +31,7 @@ export function PracticeQuestion({ title, item, pageIndex, pageCount, onNext }) 
   const [answer, setAnswer] = useState(null);
   const isAnswered = answer !== null;
   const isCorrect = answer === question.correctIndex;
-  const saveAction = useSaveAction((wasCorrect) =>
+  const saveAction = useAsyncAction((wasCorrect) =>
     collection.update((items) => recordPracticeAnswer(items, question.id, wasCorrect, Date.now()))
   );
 

@@ -13,7 +13,7 @@ import { useCollection } from '../../hooks/useCollection';
 import { useConfirmedDelete } from '../../hooks/useConfirmedDelete';
 import { useNowMs } from '../../hooks/useNowMs';
 import { useRecord } from '../../hooks/useRecord';
-import { useSaveAction } from '../../hooks/useSaveAction';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { examRequestModel } from '../../storage/models/examRequest';
 import { EmailPreview } from './EmailPreview';
 import { getDeletePrompt } from './requestDisplay';
@@ -33,7 +33,7 @@ export function ExamRequestScreen({ navigation, params: { requestId } }) {
   const collection = useCollection(examRequestModel);
   const request = useRecord(examRequestModel, requestId);
   const deleteAfterConfirming = useConfirmedDelete();
-  const sendAction = useSaveAction(useSendRequest());
+  const sendAction = useAsyncAction(useSendRequest());
   const nowMs = useNowMs();
   const [isMailAvailable, setIsMailAvailable] = useState(true);
 
@@ -78,7 +78,7 @@ export function ExamRequestScreen({ navigation, params: { requestId } }) {
             <Button
               label="Send"
               icon="mail-outline"
-              isLoading={sendAction.isSaving}
+              isLoading={sendAction.isPending}
               onPress={() => sendAction.run(request)}
             />
           )}

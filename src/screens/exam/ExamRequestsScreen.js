@@ -6,7 +6,7 @@ import { hasWindowStartPassed } from '../../domain/exam/examForm';
 import { formatWindow } from '../../domain/exam/examMessage';
 import { formatCount } from '../../domain/text/formatCount';
 import { useNowMs } from '../../hooks/useNowMs';
-import { useSaveAction } from '../../hooks/useSaveAction';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { examRequestModel } from '../../storage/models/examRequest';
 import { getDeletePrompt, STATUS_DISPLAY } from './requestDisplay';
 import { ScoreSheetDrawing } from './ScoreSheetDrawing';
@@ -27,7 +27,7 @@ export function ExamRequestsScreen({ navigation }) {
   const openRequest = ({ id }) => navigation.navigate('ExamRequest', { requestId: id });
 
   // If the composer cannot open, the request's own screen says why and what to do.
-  const retryAction = useSaveAction(async (request) => {
+  const retryAction = useAsyncAction(async (request) => {
     const wasOpened = !hasWindowStartPassed(request, nowMs) && (await sendRequest(request));
     if (!wasOpened) openRequest(request);
   });

@@ -15,7 +15,7 @@ import {
 import { areInputsEqual } from '../../domain/forms/areInputsEqual';
 import { useCollection, useModelData } from '../../hooks/useCollection';
 import { useNowMs } from '../../hooks/useNowMs';
-import { useSaveAction } from '../../hooks/useSaveAction';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useSubmitValidation } from '../../hooks/useSubmitValidation';
 import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
 import { createId } from '../../storage/createId';
@@ -41,7 +41,7 @@ function ExamForm({ navigation, params }) {
   const { scrollRef, validateForm, visibleErrors, summaryMessage } = useSubmitValidation(form);
   const allowRemoval = useUnsavedChangesGuard(!areInputsEqual(inputs, initialInputs));
 
-  const sendAction = useSaveAction(async () => {
+  const sendAction = useAsyncAction(async () => {
     const request = {
       id: requestId,
       ...form.values,
@@ -66,7 +66,7 @@ function ExamForm({ navigation, params }) {
           <Button
             label="Send request"
             icon="mail-outline"
-            isLoading={sendAction.isSaving}
+            isLoading={sendAction.isPending}
             onPress={() => validateForm() && sendAction.run()}
           />
         </>

@@ -8,7 +8,7 @@ import { useServices } from '../../context/services';
 import { getModule } from '../../curriculum/outline';
 import { updateLessonProgress } from '../../domain/learning/progress';
 import { useCollection, useModelData } from '../../hooks/useCollection';
-import { useSaveAction } from '../../hooks/useSaveAction';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { lessonProgressModel } from '../../storage/models/lessonProgress';
 
 /** Records that the lesson was opened, and offers "Mark done" and then the next step. */
@@ -21,8 +21,8 @@ export function LessonFooter({ lesson }) {
 
   const saveProgress = (changes) =>
     collection.update((data) => updateLessonProgress(data, lesson.id, changes, Date.now()));
-  const openAction = useSaveAction(saveProgress);
-  const doneAction = useSaveAction(async (done) => {
+  const openAction = useAsyncAction(saveProgress);
+  const doneAction = useAsyncAction(async (done) => {
     await saveProgress({ done });
     if (done) haptics.playNotification('success');
   });

@@ -11,7 +11,7 @@ import { useDialogs } from '../../context/dialogs';
 import { useServices } from '../../context/services';
 import { useTheme } from '../../context/theme';
 import { getYearlySavingsPct } from '../../domain/billing/savings';
-import { useSaveAction } from '../../hooks/useSaveAction';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { PlanOption } from './PlanOption';
 import { useProducts } from './useProducts';
 
@@ -20,7 +20,7 @@ function PlanPicker({ products }) {
   const { showToast } = useDialogs();
   const yearlyFirstProducts = [...products].reverse();
   const [product, setProduct] = useState(yearlyFirstProducts[0]);
-  const purchaseAction = useSaveAction(async () => {
+  const purchaseAction = useAsyncAction(async () => {
     await entitlementStore.purchase(product.plan);
     showToast('Welcome to Pro');
   }, getBillingErrorMessage);
@@ -34,7 +34,7 @@ function PlanPicker({ products }) {
             product={option}
             savingsPct={option.plan === 'yearly' ? getYearlySavingsPct(products) : 0}
             isSelected={option === product}
-            disabled={purchaseAction.isSaving}
+            disabled={purchaseAction.isPending}
             onPress={() => setProduct(option)}
           />
         ))}
@@ -44,7 +44,7 @@ function PlanPicker({ products }) {
       ) : null}
       <Button
         label={`Subscribe ${product.plan}`}
-        isLoading={purchaseAction.isSaving}
+        isLoading={purchaseAction.isPending}
         onPress={() => purchaseAction.run()}
       />
       <AppText variant="caption" color="textMuted" align="center">

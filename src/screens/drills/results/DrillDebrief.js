@@ -6,7 +6,7 @@ import { Screen } from '../../../components/screen/Screen';
 import { useServices } from '../../../context/services';
 import { pruneResults } from '../../../domain/drills/results';
 import { useCollection } from '../../../hooks/useCollection';
-import { useSaveAction } from '../../../hooks/useSaveAction';
+import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useUnsavedChangesGuard } from '../../../hooks/useUnsavedChangesGuard';
 import { createId } from '../../../storage/createId';
 import { drillResultModel } from '../../../storage/models/drillResult';
@@ -18,7 +18,7 @@ export function DrillDebrief({ title, outcome, onReplay, onExit }) {
   const { haptics } = useServices();
   const collection = useCollection(drillResultModel);
   const [result] = useState(() => ({ ...outcome, id: createId(), at: new Date().toISOString() }));
-  const saveAction = useSaveAction(() =>
+  const saveAction = useAsyncAction(() =>
     collection.update((results) => pruneResults([...results, result]))
   );
   useUnsavedChangesGuard(saveAction.errorMessage !== null);

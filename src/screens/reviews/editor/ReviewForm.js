@@ -7,7 +7,7 @@ import { Screen } from '../../../components/screen/Screen';
 import { TextField } from '../../../components/TextField';
 import { useDialogs } from '../../../context/dialogs';
 import { hasDraftChanges, readDraft } from '../../../domain/reviews/draft';
-import { useSaveAction } from '../../../hooks/useSaveAction';
+import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useSubmitValidation } from '../../../hooks/useSubmitValidation';
 import { useUnsavedChangesGuard } from '../../../hooks/useUnsavedChangesGuard';
 import { useReviewActions } from '../useReviewActions';
@@ -39,7 +39,7 @@ export function ReviewForm({ review }) {
     navigation.goBack();
   }
 
-  const saveAction = useSaveAction(() => closeDraft(saveAndGoBack));
+  const saveAction = useAsyncAction(() => closeDraft(saveAndGoBack));
 
   const getTextProps = (fieldName) => ({
     value: draft[fieldName],
@@ -58,7 +58,7 @@ export function ReviewForm({ review }) {
           <SaveErrorNotice action={saveAction} />
           <Button
             label="Save review"
-            isLoading={saveAction.isSaving}
+            isLoading={saveAction.isPending}
             disabled={draft.isImportingPhotos}
             onPress={() => validateForm() && saveAction.run()}
           />

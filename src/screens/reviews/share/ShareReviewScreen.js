@@ -13,7 +13,7 @@ import { useServices } from '../../../context/services';
 import { createThemedStyles } from '../../../context/theme';
 import { createShareText } from '../../../domain/reviews/shareText';
 import { useRecord } from '../../../hooks/useRecord';
-import { useSaveAction } from '../../../hooks/useSaveAction';
+import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { reviewModel } from '../../../storage/models/review';
 import { ReviewPhoto } from '../ReviewPhoto';
 import { useCuppingSession } from '../useCuppingSession';
@@ -36,7 +36,7 @@ export function ShareReviewScreen({ params: { reviewId } }) {
   // Maps a file name to 'loaded' or 'missing'. A photo that is still loading has no entry.
   const [photoStatuses, setPhotoStatuses] = useState({});
 
-  const shareAction = useSaveAction(async (format) => {
+  const shareAction = useAsyncAction(async (format) => {
     const text = createShareText(review, session);
     if (format === 'text') return share.shareText(text);
     const uri = await viewCapture.captureView(cardRef);
@@ -77,7 +77,7 @@ export function ShareReviewScreen({ params: { reviewId } }) {
             <Button
               label="Share card"
               icon="share-outline"
-              isLoading={!isCardReady || shareAction.isSaving}
+              isLoading={!isCardReady || shareAction.isPending}
               onPress={() => shareAction.run('card')}
             />
           </ButtonRow>

@@ -11,7 +11,7 @@ import { useTimerStore } from '../../../context/timer';
 import { TASTE_LABELS } from '../../../domain/shots/suggestChange';
 import { resetTimer } from '../../../domain/timer/timer';
 import { useCollection } from '../../../hooks/useCollection';
-import { useSaveAction } from '../../../hooks/useSaveAction';
+import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useUnsavedChangesGuard } from '../../../hooks/useUnsavedChangesGuard';
 import { createId } from '../../../storage/createId';
 import { shotRecordModel } from '../../../storage/models/shotRecord';
@@ -34,7 +34,7 @@ export function ShotFormScreen({ navigation, params: { recipe, seconds } }) {
   const form = useShotForm(recipe, collection.getData().at(-1)?.grindSetting ?? '');
   const allowRemoval = useUnsavedChangesGuard(form.isDirty);
 
-  const saveAction = useSaveAction(async () => {
+  const saveAction = useAsyncAction(async () => {
     const shot = { id, seconds, ...form.values, createdAt: new Date().toISOString() };
     await collection.saveRecord(shot);
     timerStore.dispatch(resetTimer);
@@ -51,7 +51,7 @@ export function ShotFormScreen({ navigation, params: { recipe, seconds } }) {
           <Button
             label="Save shot"
             disabled={form.values === null}
-            isLoading={saveAction.isSaving}
+            isLoading={saveAction.isPending}
             onPress={() => saveAction.run()}
           />
         </>
