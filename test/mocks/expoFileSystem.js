@@ -7,7 +7,7 @@ import { posix } from 'node:path';
 
 import * as disk from './memoryDisk';
 
-export const EncodingType = { UTF8: 'utf8', Base64: 'base64' };
+const EncodingType = { UTF8: 'utf8', Base64: 'base64' };
 
 export const FileMode = {
   ReadWrite: 'rw',
